@@ -1,0 +1,1 @@
+"""The wire format: pydantic models that validate requests and generate openapi.json."""
