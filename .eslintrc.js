@@ -1,4 +1,84 @@
+const REACT = [
+  'react',
+  'react-native',
+  'react-native-*',
+  '@react-navigation/*',
+  '@tanstack/*',
+];
+const OUTSIDE_THE_APP = ['**/dev/**', '**/test/**', '**/platform/native/**'];
+const USER_INTERFACE = [
+  '**/components/**',
+  '**/screens/**',
+  '**/hooks/**',
+  '**/context/**',
+  '**/navigation/**',
+];
+const STORAGE = ['kysely', '**/database/**'];
+
+// Metro does not tree-shake, so a root import bundles the whole package.
+const ROOT_IMPORTS = ['date-fns', 'lucide-react-native'].map(name => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the single module.',
+}));
+
+function restrictImports(files, group) {
+  return {
+    files,
+    excludedFiles: ['*.test.*'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: ROOT_IMPORTS,
+          patterns: [{ group: [...OUTSIDE_THE_APP, ...group] }],
+        },
+      ],
+    },
+  };
+}
+
 module.exports = {
   root: true,
   extends: '@react-native',
+  ignorePatterns: ['build/', 'server/', 'playwright-report/'],
+  overrides: [
+    {
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
+      rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    },
+    { files: ['test/**'], env: { jest: true } },
+    {
+      files: ['App.tsx', 'src/**'],
+      excludedFiles: ['*.test.*'],
+      rules: {
+        'no-console': 'error',
+        'react-native/no-color-literals': 'error',
+        'react-native/no-unused-styles': 'error',
+      },
+    },
+    // Data flows from screen to hook to service to database.
+    restrictImports(['App.tsx', 'src/**'], []),
+    restrictImports(
+      ['src/screens/**', 'src/components/**', 'src/hooks/**'],
+      STORAGE,
+    ),
+    restrictImports(
+      ['src/services/**', 'src/database/**', 'src/api/**'],
+      ['react', 'react-native', ...USER_INTERFACE],
+    ),
+    restrictImports(
+      ['src/domain/**', 'src/guide/**'],
+      [
+        ...REACT,
+        ...USER_INTERFACE,
+        ...STORAGE,
+        '**/services/**',
+        '**/platform/**',
+        '**/api/**',
+      ],
+    ),
+  ],
 };
