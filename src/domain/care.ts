@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { CARE_TYPES } from './records';
+import { createTextSchema } from './text';
+
+export const careSchema = z.object({
+  type: z.enum(CARE_TYPES),
+  date: z.iso.date(),
+  item: createTextSchema('What she had'),
+  amount: createTextSchema('The amount'),
+});
+
+export type CareInput = z.input<typeof careSchema>;

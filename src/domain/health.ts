@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { HEALTH_STATUSES } from './records';
+import { createTextSchema } from './text';
+
+export const healthSchema = z
+  .object({
+    date: z.iso.date(),
+    symptomCode: z.string().nullable(),
+    text: createTextSchema('The description').transform(text => text ?? ''),
+    status: z.enum(HEALTH_STATUSES),
+  })
+  .refine(({ symptomCode, text }) => symptomCode !== null || text !== '', {
+    path: ['text'],
+    message: 'Choose a sign, or describe what you saw.',
+  });
+
+export type HealthInput = z.input<typeof healthSchema>;

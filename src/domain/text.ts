@@ -1,0 +1,24 @@
+import { z } from 'zod';
+import { formatNumber } from './numbers';
+
+export const MAX_TEXT_LENGTH = 2000;
+
+/** Matches control characters other than tab and newline, and unpaired surrogates. The backup server refuses NUL and unpaired surrogates. */
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\ud800-\udfff]/gu;
+
+export function cleanText(text: string | null): string {
+  return (text ?? '').replace(UNSTORABLE_CHARACTERS, '').trim();
+}
+
+/** Builds the schema of a free-text field. Blank text parses to null. `label` starts the error message. */
+export function createTextSchema(label: string, maxLength = MAX_TEXT_LENGTH) {
+  return z
+    .string()
+    .nullable()
+    .transform(text => cleanText(text) || null)
+    .refine(
+      text => text === null || text.length <= maxLength,
+      `${label} can hold up to ${formatNumber(maxLength)} characters.`,
+    );
+}
