@@ -1,0 +1,59 @@
+import { getLastSevenDays, listDates, type LocalDate } from '../domain/dates';
+import { sumValues } from '../domain/numbers';
+import type { HenProfile } from '../domain/records';
+import { selectHens } from './henService';
+import type { ServiceContext } from './serviceContext';
+
+export interface FlockHen extends HenProfile {
+  todayEggCount: number;
+  /** Always false for an archived hen. */
+  hasOpenVetFlag: boolean;
+}
+
+export interface Flock {
+  activeHens: FlockHen[];
+  archivedHens: FlockHen[];
+  /** The flock's eggs on each of the last seven days. The last element is today. */
+  dailyEggCounts: number[];
+}
+
+export async function getFlock(
+  { database }: ServiceContext,
+  today: LocalDate,
+): Promise<Flock> {
+  const week = getLastSevenDays(today);
+  const liveHenIds = database.selectFrom('hen').select('id');
+  const hens = await selectHens(database).execute();
+  const eggRecords = await database
+    .selectFrom('eggRecord')
+    .select(['henId', 'date', 'count'])
+    .where('henId', 'in', liveHenIds)
+    .where(eb => eb.between('date', week.start, week.end))
+    .execute();
+  const openVetEntries = await database
+    .selectFrom('healthEntry')
+    .select('henId')
+    .where('henId', 'in', liveHenIds.where('hen.status', '=', 'active'))
+    .where('status', '=', 'open')
+    .where('vetFlag', '=', true)
+    .execute();
+
+  const sumEggs = (
+    matches: (record: (typeof eggRecords)[number]) => boolean,
+  ): number =>
+    sumValues(eggRecords.filter(matches).map(record => record.count));
+  const flockHens = hens.map(hen => ({
+    ...hen,
+    todayEggCount: sumEggs(
+      record => record.date === today && record.henId === hen.id,
+    ),
+    hasOpenVetFlag: openVetEntries.some(entry => entry.henId === hen.id),
+  }));
+  return {
+    activeHens: flockHens.filter(hen => hen.status === 'active'),
+    archivedHens: flockHens.filter(hen => hen.status !== 'active'),
+    dailyEggCounts: listDates(week).map(date =>
+      sumEggs(record => record.date === date),
+    ),
+  };
+}

@@ -1,0 +1,46 @@
+import { findSymptom } from '../constants/symptoms';
+import { getLaterDate, type DateRange } from '../domain/dates';
+import { healthSchema, type HealthInput } from '../domain/health';
+import type { HealthEntry } from '../domain/records';
+import { writeEntry, type SaveEntryRequest } from './entryWriter';
+import { runWrite, type ServiceContext } from './serviceContext';
+
+/** Resolves to the entry's id. Saving with another `status` resolves or reopens it. */
+export function saveHealthEntry(
+  context: ServiceContext,
+  request: SaveEntryRequest<HealthInput>,
+): Promise<string> {
+  return runWrite(context, scope =>
+    writeEntry(scope, 'healthEntry', request, ({ stored }) => {
+      const input = healthSchema.parse(request.input);
+      const resolvedAt = stored?.resolvedAt ?? scope.today;
+      const isSameSymptom =
+        stored !== undefined && stored.symptomCode === input.symptomCode;
+      return {
+        ...input,
+        vetFlag: isSameSymptom
+          ? stored.vetFlag
+          : findSymptom(input.symptomCode)?.vetWorthy ?? false,
+        // An entry that is moved past its resolution date resolves on its new date.
+        resolvedAt:
+          input.status === 'open' ? null : getLaterDate(resolvedAt, input.date),
+      };
+    }),
+  );
+}
+
+/** Returns her entries in `range`, newest first. */
+export function listHealthEntries(
+  { database }: ServiceContext,
+  henId: string,
+  range: DateRange,
+): Promise<HealthEntry[]> {
+  return database
+    .selectFrom('healthEntry')
+    .selectAll()
+    .where('henId', '=', henId)
+    .where(eb => eb.between('date', range.start, range.end))
+    .orderBy('date', 'desc')
+    .orderBy('updatedAt', 'desc')
+    .execute();
+}

@@ -1,0 +1,8 @@
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+afterEach(() => {
+  global.setTimeZone('Europe/London');
+});
