@@ -1,0 +1,200 @@
+import { formatDayAndMonth, formatDayPhrase } from '../domain/dates';
+import type { CombColour, ObservationDetail } from '../domain/records';
+import type { HenFacts, Remark } from './facts';
+import {
+  findLastYearMoultStart,
+  isGrowing,
+  isMoulting,
+  listEarlierReadings,
+} from './history';
+import { compactList, pickVariant } from './phrasing';
+import { remarkOnWeight } from './weightRemarks';
+
+const COMB_ADJECTIVES: Record<CombColour, string> = {
+  brightRed: 'bright red',
+  pink: 'pink',
+  pale: 'pale',
+  purpleDark: 'dark',
+  scabbed: 'scabbed',
+};
+
+type ObservationRule = (
+  facts: HenFacts,
+  observation: ObservationDetail,
+) => Remark | null;
+
+function commentOnComb(
+  facts: HenFacts,
+  observation: ObservationDetail,
+): string {
+  const { hen } = facts;
+  const { date, combColour } = observation;
+  if (combColour === 'scabbed') {
+    return 'That is usually a scratch, though raised spots may be fowlpox and white flakes need a vet.';
+  }
+  if (combColour === 'brightRed') {
+    return isGrowing(hen, date)
+      ? 'A pullet’s comb reddens as she comes into lay.'
+      : pickVariant(hen.id, date, [
+          'That is the colour of a hen in lay.',
+          'That is just the colour I like to see.',
+          'It is good to know how she looks at her best.',
+        ]);
+  }
+  if (
+    isMoulting([observation, ...listEarlierReadings(facts, observation)], date)
+  ) {
+    return 'A paler comb is normal while she moults.';
+  }
+  if (isGrowing(hen, date)) {
+    return 'That is normal in a young bird, and it reddens before her first egg.';
+  }
+  return combColour === 'pale'
+    ? 'Outside a moult that may be age, heat, mites or worms. If it stays pale, show a vet.'
+    : 'Combs are paler in young, old and moulting hens, so see how it looks next time.';
+}
+
+const remarkOnComb: ObservationRule = (facts, observation) => {
+  const { hen, today } = facts;
+  const { date, combColour } = observation;
+  if (combColour === null) {
+    return null;
+  }
+  const previous = listEarlierReadings(facts, observation).find(
+    reading => reading.combColour !== null,
+  );
+  const hasChanged =
+    previous !== undefined && previous.combColour !== combColour;
+  const comparison = previous?.combColour
+    ? hasChanged
+      ? `, where last time it was ${COMB_ADJECTIVES[previous.combColour]}`
+      : ', as she did last time'
+    : '';
+  const day = formatDayPhrase(date, today);
+  return {
+    statement: `${hen.name} had a ${COMB_ADJECTIVES[combColour]} comb ${day}${comparison}.`,
+    comment: commentOnComb(facts, observation),
+    isRoutine: !hasChanged && combColour !== 'pale' && combColour !== 'scabbed',
+  };
+};
+
+const remarkOnMoultChange: ObservationRule = (facts, observation) => {
+  const { hen, today } = facts;
+  const { date, moultStage, combColour } = observation;
+  const wasMoulting = isMoulting(listEarlierReadings(facts, observation), date);
+  if (moultStage === null || wasMoulting === (moultStage !== 'none')) {
+    return null;
+  }
+  const day = formatDayPhrase(date, today);
+  if (wasMoulting) {
+    return {
+      statement: `${hen.name} was through her moult when you looked ${day}.`,
+      comment: 'She has a whole new coat to show for it.',
+    };
+  }
+  const lastYearStart = findLastYearMoultStart(facts, date);
+  const seasonComment =
+    lastYearStart &&
+    `That is about the same time as the year before, when you noted it on ${formatDayAndMonth(
+      lastYearStart,
+      lastYearStart,
+    )}.`;
+  const paleCombComment =
+    combColour === 'pale' && 'A paler comb is normal while she moults.';
+  return {
+    statement:
+      moultStage === 'starting'
+        ? `${hen.name} was starting her moult ${day}.`
+        : `${hen.name} was well into her moult ${day}.`,
+    comment:
+      compactList([seasonComment, paleCombComment]).join(' ') ||
+      'It often takes three or four months, and most hens stop laying meanwhile.',
+  };
+};
+
+const remarkOnMoultStage: ObservationRule = (
+  { hen, today },
+  { date, moultStage },
+) => {
+  if (moultStage === null || moultStage === 'none') {
+    return null;
+  }
+  const { state, comments } = {
+    starting: {
+      state: 'still early in her moult',
+      comments: [
+        'The head and neck go first, and the tail last.',
+        'There is no hurrying it.',
+      ],
+    },
+    heavy: {
+      state: 'in heavy moult',
+      comments: [
+        'She may look threadbare, but over healthy skin it is quite normal.',
+        'The feathers go from head to tail, so you can see how far along she is.',
+      ],
+    },
+    regrowing: {
+      state: 'growing new feathers',
+      comments: [
+        'Some hens are done in two months, and others take six.',
+        'She will soon look like herself again.',
+      ],
+    },
+  }[moultStage];
+  return {
+    statement: `${hen.name} was ${state} ${formatDayPhrase(date, today)}.`,
+    comment: pickVariant(hen.id, date, comments),
+    isRoutine: true,
+  };
+};
+
+const remarkOnCrop: ObservationRule = ({ hen, today }, { date, cropState }) => {
+  if (cropState === null) {
+    return null;
+  }
+  const day = formatDayPhrase(date, today);
+  return cropState === 'emptyAm'
+    ? {
+        statement: `${hen.name} had an empty crop first thing ${day}.`,
+        comment: 'That is just as it should be before her first feed.',
+        isRoutine: true,
+      }
+    : {
+        statement: `${hen.name} had a soft crop ${day}.`,
+        comment: 'It fills as she eats, and should be empty again by morning.',
+        isRoutine: true,
+      };
+};
+
+/** In order of precedence, among the notable remarks and then among the routine ones. */
+const OBSERVATION_RULES = [
+  remarkOnWeight,
+  remarkOnMoultChange,
+  remarkOnMoultStage,
+  remarkOnComb,
+  remarkOnCrop,
+];
+
+/** An observation with a dark comb or a hard or sour crop is a concern and never reaches this rule. */
+export function remarkOnObservation(
+  facts: HenFacts,
+  observation: ObservationDetail,
+): Remark {
+  const { hen, today } = facts;
+  const remarks = compactList(
+    OBSERVATION_RULES.map(applyRule => applyRule(facts, observation)),
+  );
+  const day = formatDayPhrase(observation.date, today);
+  return (
+    remarks.find(remark => !remark.isRoutine) ??
+    remarks.at(0) ?? {
+      statement:
+        observation.photoId === null
+          ? `${hen.name} had a look-over ${day}.`
+          : `${hen.name} had her picture taken ${day}.`,
+      comment: 'Knowing how she usually looks is how you will notice a change.',
+      isRoutine: true,
+    }
+  );
+}
