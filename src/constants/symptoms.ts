@@ -103,7 +103,7 @@ export const SYMPTOMS: Symptom[] = [
     label: 'Hunched and fluffed up',
     ...VET_TODAY,
     plainText:
-      'Standing apart, hunched, with her eyes closing. Hens hide early illness, so a hen who looks like this is quite unwell.',
+      'Standing apart, hunched, with her eyes closing. Hens hide early illness, so a hen who looks like this is very unwell.',
   },
   {
     code: 'notEating',

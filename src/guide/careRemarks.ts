@@ -14,7 +14,7 @@ const CARE_TEMPLATES: Record<
       'Her crop should be full by evening and empty by morning.',
       'Feeding time is a good moment to watch how she stands and walks.',
       'Knowing her usual appetite makes a change easier to spot.',
-      'It is the plain routines that keep a hen well.',
+      'I am fond of these plain routines.',
       'While she eats, you can get a good look at her comb.',
       'Should her shells ever change, you will know what she was eating.',
       'That is one less thing for you to remember.',

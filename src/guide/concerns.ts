@@ -3,7 +3,7 @@ import { countDaysBetween, formatDayPhrase } from '../domain/dates';
 import type { HealthEntry } from '../domain/records';
 import type { HenFacts, ObservationReading } from './facts';
 import { hasOpenSymptom, listEarlierReadings } from './history';
-import { compactList, pickVariant } from './phrasing';
+import { compactList, joinSentences, pickVariant } from './phrasing';
 import { getSymptomPhrase } from './symptomPhrases';
 
 const DARK_COMB_BREEDS = /silkie|silky|cemani|sumatra/i;
@@ -14,7 +14,14 @@ const FED_HOUR = 12;
 /** The age in days up to which an observed sign outlasts later entries of other types. */
 const SIGN_RETENTION_DAYS = 2;
 
-export const SEVERITY = { probablyNormal: 0, vet: 1, vetToday: 2 } as const;
+/** The conditions under which a vet-worthy symptom becomes a same-day one, keyed by symptom code. */
+const SAME_DAY_CONDITIONS: Partial<Record<string, string>> = {
+  lameness: 'she cannot stand or a bone may be broken',
+  swollenAbdomen: 'it affects her breathing',
+  sneezing: 'several birds have it',
+};
+
+const SEVERITY = { probablyNormal: 0, vet: 1, vetToday: 2 } as const;
 
 /** A sign that may need a vet. It takes precedence over every other remark. */
 export interface Concern {
@@ -178,6 +185,7 @@ function describeVetFlag(
         : `${hen.name} should see a vet today about the ${sign} noted ${day}, if she has not been already.`,
     };
   }
+  const condition = SAME_DAY_CONDITIONS[entry.symptomCode ?? ''];
   const advice = isNew
     ? 'That is one I would show a vet.'
     : pickVariant(hen.id, today, [
@@ -188,7 +196,10 @@ function describeVetFlag(
   return {
     ...concern,
     severity: SEVERITY.vet,
-    text: `${hen.name} has an open note about the ${sign} you found ${day}. ${advice}`,
+    text: joinSentences([
+      `${hen.name} has an open note about the ${sign} you found ${day}.`,
+      condition ? `I would show a vet, and today if ${condition}.` : advice,
+    ]),
   };
 }
 

@@ -13,7 +13,7 @@ import type { EggDay } from '../domain/eggStatistics';
 import { formatCount, formatNumber, sumValues } from '../domain/numbers';
 import type { EggRecord } from '../domain/records';
 import { EGG_HISTORY_DAYS, type GuideFacts, type Remark } from './facts';
-import { isGrowing, isMoulting } from './history';
+import { isGrowing, isMoulting, wasBroodySince } from './history';
 import { PAUSE_DAYS } from './layingPause';
 import { pickVariant } from './phrasing';
 
@@ -141,7 +141,7 @@ const remarkOnMilestone: EggRule = (facts, record) => {
 };
 
 const remarkOnResumedLaying: EggRule = (facts, record) => {
-  const { hen, today, eggs, observations, healthEntries } = facts;
+  const { hen, today, eggs, observations } = facts;
   const { previousDate } = eggs;
   if (
     previousDate === null ||
@@ -153,14 +153,11 @@ const remarkOnResumedLaying: EggRule = (facts, record) => {
   const hasMoulted = observations.some(
     ({ date }) => date >= previousDate && isMoulting(observations, date),
   );
-  const wasBroody = healthEntries.some(
-    ({ symptomCode, resolvedAt }) =>
-      symptomCode === 'broody' && (resolvedAt ?? today) >= previousDate,
-  );
+  const wasBroody = wasBroodySince(facts, previousDate);
   const comment =
     (hasMoulted && 'She is finding her stride again after the moult.') ||
     (wasBroody && 'It looks as though her broody spell is behind her.') ||
-    'Whether it was she or the journal that rested, it is good to see.';
+    'Whether she rested or only the journal did, it is good to see.';
   const day = formatDayPhrase(record.date, today);
   const since = formatDayAndMonth(previousDate, today);
   return {
@@ -193,7 +190,7 @@ const remarkOnSeveralEggs: EggRule = (facts, { date }) => {
   return {
     statement: `${hen.name} had ${dayTotal} eggs written down ${day}.`,
     comment: pickVariant(hen.id, date, [
-      'One a day is the usual most, so one may have been waiting from the day before.',
+      'One a day is the usual limit, so one may have been waiting from the day before.',
       'An egg takes about 25 hours to form, so another hen may have shared the nest.',
     ]),
   };

@@ -61,5 +61,7 @@ export interface Remark {
   comment: string;
   /** True if a comment on a laying pause may replace `comment`. */
   isRoutine?: boolean;
+  /** The short form, for a line that a weight change leads. */
+  clause?: string;
   suggestedSymptomCode?: string;
 }

@@ -25,6 +25,9 @@ import { findWeightClause, remarkOnWeight } from './weightRemarks';
 /** An older latest entry no longer describes her, so the guide invites a new one. */
 const STALE_ENTRY_DAYS = 45;
 
+/** A laying pause replaces an older routine entry as the subject of the line. */
+const ROUTINE_ENTRY_DAYS = 3;
+
 function toGuideLine({
   statement,
   comment,
@@ -149,7 +152,9 @@ function remarkOnLatestEntry(facts: GuideFacts, entry: JournalEntry): Remark {
   if (pause === null || remark.suggestedSymptomCode !== undefined) {
     return remark;
   }
-  if (entry.type === 'eggRecord') {
+  const isOldRoutine =
+    remark.isRoutine && countDaysBetween(date, today) > ROUTINE_ENTRY_DAYS;
+  if (entry.type === 'eggRecord' || isOldRoutine) {
     return {
       statement: `${hen.name} has had no egg recorded since ${pause.since}.`,
       comment: pause.explanation,

@@ -34,7 +34,7 @@ export function remarkOnHealthEntry(
   if (resolvedAt !== null) {
     const resolutionDay = formatDayPhrase(resolvedAt, today);
     return {
-      statement: `${hen.name} had her ${subject} marked resolved ${resolutionDay}.`,
+      statement: `${hen.name}’s ${subject} was marked resolved ${resolutionDay}.`,
       comment: pickVariant(hen.id, resolvedAt, [
         'I am glad to hear it.',
         'It stays in her journal, should you ever need to look back.',
@@ -45,7 +45,7 @@ export function remarkOnHealthEntry(
   return {
     statement:
       symptomCode === 'broody'
-        ? `${hen.name} was broody ${day}.`
+        ? `${hen.name} was noted as broody ${day}.`
         : `${hen.name} has an open ${subject}, written ${day}.`,
     comment:
       SYMPTOM_COMMENTS[symptomCode ?? ''] ??

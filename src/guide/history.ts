@@ -61,3 +61,13 @@ export function hasOpenSymptom(
     entry => entry.status === 'open' && entry.symptomCode === symptomCode,
   );
 }
+
+export function wasBroodySince(
+  { healthEntries, today }: HenFacts,
+  date: LocalDate,
+): boolean {
+  return healthEntries.some(
+    ({ symptomCode, resolvedAt }) =>
+      symptomCode === 'broody' && (resolvedAt ?? today) >= date,
+  );
+}

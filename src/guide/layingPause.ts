@@ -1,6 +1,10 @@
-import { countDaysBetween, formatDayAndMonth } from '../domain/dates';
+import {
+  countDaysBetween,
+  formatDayAndMonth,
+  type LocalDate,
+} from '../domain/dates';
 import type { GuideFacts } from './facts';
-import { hasOpenSymptom, isMoulting } from './history';
+import { isMoulting, wasBroodySince } from './history';
 import { pickVariant } from './phrasing';
 
 /** The number of days without an egg that counts as a pause. */
@@ -16,10 +20,13 @@ export interface LayingPause {
   explanation: string;
 }
 
-function explainPause(facts: GuideFacts): string {
+function explainPause(facts: GuideFacts, lastDate: LocalDate): string {
   const { hen, today, observations } = facts;
-  if (hasOpenSymptom(facts, 'broody')) {
-    return 'A broody hen stops laying while she sits, for three to four weeks if left to it.';
+  if (wasBroodySince(facts, lastDate)) {
+    return pickVariant(hen.id, today, [
+      'A hen stops laying when she goes broody.',
+      'A broody spell often means three or four weeks off.',
+    ]);
   }
   if (isMoulting(observations, today)) {
     return pickVariant(hen.id, today, [
@@ -29,8 +36,8 @@ function explainPause(facts: GuideFacts): string {
     ]);
   }
   return pickVariant(hen.id, today, [
-    'It may only be that none were written down; if she has stopped, have a quiet look at her.',
-    'Perhaps they went unwritten; if not, see whether she is moulting or broody.',
+    'If she has stopped, and not just the journal, have a quiet look at her.',
+    'Perhaps they were not written down; if she has stopped, look for a moult.',
   ]);
 }
 
@@ -43,7 +50,7 @@ export function findLayingPause(facts: GuideFacts): LayingPause | null {
   return dayCount >= PAUSE_DAYS && dayCount <= MAX_PAUSE_DAYS
     ? {
         since: formatDayAndMonth(lastDate, facts.today),
-        explanation: explainPause(facts),
+        explanation: explainPause(facts, lastDate),
       }
     : null;
 }

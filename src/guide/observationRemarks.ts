@@ -7,8 +7,13 @@ import {
   isMoulting,
   listEarlierReadings,
 } from './history';
-import { compactList, pickVariant } from './phrasing';
-import { remarkOnWeight } from './weightRemarks';
+import {
+  compactList,
+  joinClauses,
+  joinSentences,
+  pickVariant,
+} from './phrasing';
+import { findWeightClause, remarkOnWeight } from './weightRemarks';
 
 const COMB_ADJECTIVES: Record<CombColour, string> = {
   brightRed: 'bright red',
@@ -18,10 +23,22 @@ const COMB_ADJECTIVES: Record<CombColour, string> = {
   scabbed: 'scabbed',
 };
 
+const PALE_COMB_IN_MOULT = 'A paler comb is normal while she moults.';
+
 type ObservationRule = (
   facts: HenFacts,
   observation: ObservationDetail,
 ) => Remark | null;
+
+function isMoultingAt(
+  facts: HenFacts,
+  observation: ObservationDetail,
+): boolean {
+  return isMoulting(
+    [observation, ...listEarlierReadings(facts, observation)],
+    observation.date,
+  );
+}
 
 function commentOnComb(
   facts: HenFacts,
@@ -41,10 +58,8 @@ function commentOnComb(
           'It is good to know how she looks at her best.',
         ]);
   }
-  if (
-    isMoulting([observation, ...listEarlierReadings(facts, observation)], date)
-  ) {
-    return 'A paler comb is normal while she moults.';
+  if (isMoultingAt(facts, observation)) {
+    return PALE_COMB_IN_MOULT;
   }
   if (isGrowing(hen, date)) {
     return 'That is normal in a young bird, and it reddens before her first egg.';
@@ -70,11 +85,15 @@ const remarkOnComb: ObservationRule = (facts, observation) => {
       ? `, where last time it was ${COMB_ADJECTIVES[previous.combColour]}`
       : ', as she did last time'
     : '';
+  const needsWatching =
+    combColour === 'scabbed' ||
+    (combColour === 'pale' && !isMoultingAt(facts, observation));
   const day = formatDayPhrase(date, today);
   return {
     statement: `${hen.name} had a ${COMB_ADJECTIVES[combColour]} comb ${day}${comparison}.`,
     comment: commentOnComb(facts, observation),
-    isRoutine: !hasChanged && combColour !== 'pale' && combColour !== 'scabbed',
+    isRoutine: !hasChanged && !needsWatching,
+    clause: `her comb was ${COMB_ADJECTIVES[combColour]}`,
   };
 };
 
@@ -90,31 +109,32 @@ const remarkOnMoultChange: ObservationRule = (facts, observation) => {
     return {
       statement: `${hen.name} was through her moult when you looked ${day}.`,
       comment: 'She has a whole new coat to show for it.',
+      clause: 'she was through her moult',
     };
   }
   const lastYearStart = findLastYearMoultStart(facts, date);
   const seasonComment =
     lastYearStart &&
-    `That is about the same time as the year before, when you noted it on ${formatDayAndMonth(
+    `That is about the same time as the year before, on ${formatDayAndMonth(
       lastYearStart,
       lastYearStart,
     )}.`;
-  const paleCombComment =
-    combColour === 'pale' && 'A paler comb is normal while she moults.';
+  const paleCombComment = combColour === 'pale' && PALE_COMB_IN_MOULT;
   return {
     statement:
       moultStage === 'starting'
         ? `${hen.name} was starting her moult ${day}.`
         : `${hen.name} was well into her moult ${day}.`,
     comment:
-      compactList([seasonComment, paleCombComment]).join(' ') ||
+      joinSentences([seasonComment, paleCombComment]) ||
       'It often takes three or four months, and most hens stop laying meanwhile.',
+    clause: 'she had begun to moult',
   };
 };
 
 const remarkOnMoultStage: ObservationRule = (
   { hen, today },
-  { date, moultStage },
+  { date, moultStage, combColour },
 ) => {
   if (moultStage === null || moultStage === 'none') {
     return null;
@@ -144,7 +164,10 @@ const remarkOnMoultStage: ObservationRule = (
   }[moultStage];
   return {
     statement: `${hen.name} was ${state} ${formatDayPhrase(date, today)}.`,
-    comment: pickVariant(hen.id, date, comments),
+    comment:
+      combColour === 'pale'
+        ? PALE_COMB_IN_MOULT
+        : pickVariant(hen.id, date, comments),
     isRoutine: true,
   };
 };
@@ -185,9 +208,15 @@ export function remarkOnObservation(
   const remarks = compactList(
     OBSERVATION_RULES.map(applyRule => applyRule(facts, observation)),
   );
+  const [lead, ...others] = remarks.filter(remark => !remark.isRoutine);
+  if (lead !== undefined) {
+    const isWeightChange = findWeightClause(observation) !== null;
+    const aside =
+      isWeightChange && joinClauses(others.map(({ clause }) => clause));
+    return { ...lead, comment: joinSentences([aside, lead.comment]) };
+  }
   const day = formatDayPhrase(observation.date, today);
   return (
-    remarks.find(remark => !remark.isRoutine) ??
     remarks.at(0) ?? {
       statement:
         observation.photoId === null

@@ -46,8 +46,8 @@ function commentOnChange(
   }
   if (change.isFlagged) {
     return change.percent < 0
-      ? 'Look her over and weigh her again in a few days. If it keeps falling or she is not herself, show a vet.'
-      : 'Weigh her again before her morning feed. If her abdomen feels swollen, show a vet.';
+      ? 'Weigh her again in a few days, and show a vet if it keeps falling or she is not herself.'
+      : 'Weigh her again before her morning feed, and show a vet if her abdomen feels swollen.';
   }
   return Math.abs(change.percent) < STEADY_PERCENT
     ? pickVariant(hen.id, date, [
