@@ -1,6 +1,12 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
-import { getLaterDate, shiftDate, type LocalDate } from '../domain/dates';
+import {
+  getLaterDate,
+  getYear,
+  getYearRange,
+  shiftDate,
+  type LocalDate,
+} from '../domain/dates';
 import {
   ENTRY_TYPES,
   type EntryType,
@@ -18,7 +24,7 @@ import {
   type ObservationReading,
 } from '../guide/facts';
 import { selectComparisonLine, selectGuideLine } from '../guide/guideLine';
-import { getEggTotals, listEggDays } from './eggService';
+import { listEggDays } from './eggService';
 import { selectObservations } from './observationService';
 import type { ServiceContext } from './serviceContext';
 
@@ -32,13 +38,12 @@ async function findLatestEntry(
   database: Database,
   henId: string,
 ): Promise<JournalEntry | null> {
-  const candidates = ENTRY_TYPES.map(
-    type => sql`
-      SELECT ${type} AS type, id, date, updatedAt FROM ${sql.table(type)}
-      WHERE henId = ${henId} AND date = (SELECT max(date) FROM ${sql.table(
-      type,
-    )} WHERE henId = ${henId})`,
-  );
+  const candidates = ENTRY_TYPES.map(type => {
+    const henEntries = sql`${sql.table(type)} WHERE henId = ${henId}`;
+    return sql`
+      SELECT ${type} AS type, id, date, updatedAt FROM ${henEntries}
+      AND date = (SELECT max(date) FROM ${henEntries})`;
+  });
   const { rows } = await sql<{ type: EntryType; id: string }>`
     ${sql.join(candidates, sql` UNION ALL `)}
     UNION ALL
@@ -101,31 +106,32 @@ function listCurrentHealthEntries(
     .execute();
 }
 
+/** Leaves out the lifetime flag sums of `getEggTotals`, which are most of its cost. */
 async function getEggFacts(
   context: ServiceContext,
   henId: string,
   today: LocalDate,
 ): Promise<EggFacts> {
-  const totals = await getEggTotals(context, henId, today);
-  const { lastDate } = totals;
-  if (lastDate === null) {
-    return { ...totals, previousDate: null, recentDays: [] };
-  }
-  const recentDays = await listEggDays(context, henId, {
-    start: shiftDate(lastDate, 1 - EGG_HISTORY_DAYS),
-    end: lastDate,
-  });
-  const previousDay =
-    recentDays.at(-2) ??
-    (await context.database
-      .selectFrom('eggRecord')
-      .select('date')
-      .where('henId', '=', henId)
-      .where('date', '<', lastDate)
-      .orderBy('date', 'desc')
-      .limit(1)
-      .executeTakeFirst());
-  return { ...totals, previousDate: previousDay?.date ?? null, recentDays };
+  const { start, end } = getYearRange(getYear(today));
+  const henEggs = sql`eggRecord WHERE henId = ${henId}`;
+  const { rows } = await sql<Omit<EggFacts, 'recentDays'>>`
+    SELECT
+      (SELECT total(count) FROM ${henEggs}) AS lifetimeCount,
+      (SELECT total(count) FROM ${henEggs} AND date BETWEEN ${start} AND ${end}) AS thisYearCount,
+      (SELECT min(date) FROM ${henEggs}) AS firstDate,
+      (SELECT max(date) FROM ${henEggs} AND date < lastDate) AS previousDate,
+      lastDate
+    FROM (SELECT max(date) AS lastDate FROM ${henEggs})
+  `.execute(context.database);
+  const { lastDate } = rows[0];
+  const recentDays =
+    lastDate === null
+      ? []
+      : await listEggDays(context, henId, {
+          start: shiftDate(lastDate, 1 - EGG_HISTORY_DAYS),
+          end: lastDate,
+        });
+  return { ...rows[0], recentDays };
 }
 
 /** Returns the line at the top of a hen's page. */
