@@ -1,9 +1,12 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
 import App from './App';
 import { name as appName } from './app.json';
+import { createNativePlatform } from './src/platform/native/createNativePlatform';
 
-AppRegistry.registerComponent(appName, () => App);
+const platform = createNativePlatform();
+
+function NativeApp() {
+  return <App platform={platform} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);
