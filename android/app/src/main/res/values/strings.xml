@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BackyardHenRecord</string>
+    <string name="app_name">Hen Record</string>
 </resources>
