@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { BackupApi } from '../api/backupApi';
 import type { CameraAdapter } from './camera';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './dateTimePicker';
@@ -24,4 +25,5 @@ export interface AppPlatform {
   pdfExporter: PdfExporter;
   tokenStore: TokenStore;
   networkStatus: NetworkStatus;
+  backupApi: BackupApi;
 }

@@ -1,4 +1,6 @@
 import { Linking, Platform } from 'react-native';
+import { backupServerUrl } from '../../../app.json';
+import { createHttpBackupApi } from '../../api/httpBackupApi';
 import type { AppPlatform } from '../appPlatform';
 import { systemClock } from '../clock';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
@@ -9,6 +11,7 @@ import { createNetworkStatus } from './networkStatus';
 import { pdfExporter } from './pdfExporter';
 import { photoFiles } from './photoFiles';
 import { photoLibrary } from './photoLibrary';
+import { photoTransfer } from './photoTransfer';
 import { openSqlConnection } from './sqlConnection';
 import { tokenStore } from './tokenStore';
 
@@ -26,5 +29,6 @@ export function createNativePlatform(): AppPlatform {
     pdfExporter,
     tokenStore,
     networkStatus: createNetworkStatus(),
+    backupApi: createHttpBackupApi({ baseUrl: backupServerUrl, photoTransfer }),
   };
 }
