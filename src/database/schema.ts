@@ -28,6 +28,10 @@ export interface SettingsTable {
   /** Milliseconds since the epoch. */
   lastSyncAt: number | null;
   pullCursor: number;
+  /** Records that the server refused in the last push. */
+  invalidRecordCount: number;
+  /** True from the start of a restore until its summary, across restarts. */
+  isRestoring: boolean;
 }
 
 export interface DatabaseSchema extends RecordTables {
@@ -50,4 +54,5 @@ export const BOOLEAN_COLUMNS = [
   'vetFlag',
   'dirty',
   'backupOn',
+  'isRestoring',
 ];

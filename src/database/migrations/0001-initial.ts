@@ -68,7 +68,9 @@ const STATEMENTS = [
   )`,
   `CREATE TABLE settings (
     unit TEXT NOT NULL, backupOn INTEGER NOT NULL, userId TEXT, email TEXT,
-    lastSyncAt INTEGER, pullCursor INTEGER NOT NULL
+    lastSyncAt INTEGER, pullCursor INTEGER NOT NULL,
+    invalidRecordCount INTEGER NOT NULL DEFAULT 0,
+    isRestoring INTEGER NOT NULL DEFAULT 0
   )`,
   "INSERT INTO settings (unit, backupOn, pullCursor) VALUES ('g', 0, 0)",
 
