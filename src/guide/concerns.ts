@@ -39,7 +39,11 @@ type Sign = Pick<Concern, 'severity' | 'text' | 'clause'> & {
   symptomCode: string;
 };
 
-function describeDarkComb(facts: HenFacts, reading: ObservationReading): Sign {
+/** Returns null for a dark-combed breed whose comb was also dark at the previous reading. */
+function describeDarkComb(
+  facts: HenFacts,
+  reading: ObservationReading,
+): Sign | null {
   const { hen, today } = facts;
   const day = formatDayPhrase(reading.date, today);
   const sign = { symptomCode: 'darkComb', clause: `her comb was dark ${day}` };
@@ -47,7 +51,11 @@ function describeDarkComb(facts: HenFacts, reading: ObservationReading): Sign {
     ({ combColour }) => combColour !== null && combColour !== 'scabbed',
   )?.combColour;
   const hasTurnedDark = previousColour && previousColour !== 'purpleDark';
-  if (DARK_COMB_BREEDS.test(hen.breed ?? '') && !hasTurnedDark) {
+  const isDarkBreed = DARK_COMB_BREEDS.test(hen.breed ?? '');
+  if (isDarkBreed && previousColour === 'purpleDark') {
+    return null;
+  }
+  if (isDarkBreed && !hasTurnedDark) {
     return {
       ...sign,
       severity: SEVERITY.probablyNormal,
@@ -108,9 +116,11 @@ function findCombConcern(
   facts: HenFacts,
   reading: ObservationReading,
 ): Concern | null {
-  return reading.combColour === 'purpleDark'
-    ? toConcern(facts, reading, describeDarkComb(facts, reading))
-    : null;
+  const sign =
+    reading.combColour === 'purpleDark'
+      ? describeDarkComb(facts, reading)
+      : null;
+  return sign && toConcern(facts, reading, sign);
 }
 
 function findCropConcern(

@@ -33,6 +33,10 @@ function explainPause(facts: GuideFacts, lastDate: LocalDate): string {
       'Most hens stop laying while they moult.',
       'A rest from laying is usual during a moult.',
       'She is busy with her moult, and the eggs can wait.',
+      'A moult often takes three or four months, so give her time.',
+      'An empty nest is what I would expect during a moult.',
+      'Her moult comes first, and there is no hurrying it.',
+      'I would not look for eggs until her moult is done.',
     ]);
   }
   return pickVariant(hen.id, today, [

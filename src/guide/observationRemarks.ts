@@ -46,6 +46,9 @@ function commentOnComb(
 ): string {
   const { hen } = facts;
   const { date, combColour } = observation;
+  if (combColour === 'purpleDark') {
+    return 'That is natural in her breed.';
+  }
   if (combColour === 'scabbed') {
     return 'That is usually a scratch, though raised spots may be fowlpox and white flakes need a vet.';
   }
@@ -199,7 +202,7 @@ const OBSERVATION_RULES = [
   remarkOnCrop,
 ];
 
-/** An observation with a dark comb or a hard or sour crop is a concern and never reaches this rule. */
+/** An observation with a concern (see `listObservationConcerns`) never reaches this rule. */
 export function remarkOnObservation(
   facts: HenFacts,
   observation: ObservationDetail,
@@ -211,8 +214,7 @@ export function remarkOnObservation(
   const [lead, ...others] = remarks.filter(remark => !remark.isRoutine);
   if (lead !== undefined) {
     const isWeightChange = findWeightClause(observation) !== null;
-    const aside =
-      isWeightChange && joinClauses(others.map(({ clause }) => clause));
+    const aside = isWeightChange && joinClauses([others.at(0)?.clause]);
     return { ...lead, comment: joinSentences([aside, lead.comment]) };
   }
   const day = formatDayPhrase(observation.date, today);

@@ -132,7 +132,8 @@ describe('laying pause', () => {
 
     const line = await journal.getLine();
     expect(line.text).toContain('last recorded egg was on 21 May');
-    expect(line.text).toMatch(/while they moult|during a moult|her moult/);
+    expect(line.text).toMatch(/(they|a|her) moult/i);
+    expect(line.text).not.toContain('if she has stopped');
   });
 
   it('attributes a pause to broodiness', async () => {

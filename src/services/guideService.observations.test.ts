@@ -57,6 +57,22 @@ describe('comb', () => {
     expect(line.text).toContain('natural in her breed');
   });
 
+  it('compares the weight of a dark breed whose comb is dark as usual', async () => {
+    const journal = await createGuideJournal({ breed: 'Silkie' });
+    await journal.addObservation(9, {
+      combColour: 'purpleDark',
+      weightG: 1000,
+    });
+    const id = await journal.addObservation(0, {
+      combColour: 'purpleDark',
+      weightG: 1050,
+    });
+
+    const line = await journal.getComparison(id);
+    expect(line.text).toContain('up 5%');
+    expect(line.suggestedSymptomCode).toBeNull();
+  });
+
   it('advises a vet when a red comb turns dark in a dark breed', async () => {
     const journal = await createGuideJournal({ breed: 'Silkie cross' });
     await journal.addObservation(9, { combColour: 'brightRed' });
