@@ -6,6 +6,7 @@ from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from hen_record.api import create_api
+from hen_record.concurrency import ConcurrencyLimiter
 from hen_record.extensions import db, jwt, mail, migrate
 from hen_record.live_updates import init_live_updates
 from hen_record.scheduler import run_scheduler
@@ -27,6 +28,6 @@ def create_app(settings: Settings | None = None) -> Flask:
     init_live_updates(app)
     app.cli.add_command(run_scheduler)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=settings.TRUSTED_PROXY_COUNT, x_proto=0
+        ConcurrencyLimiter(app.wsgi_app), x_for=settings.TRUSTED_PROXY_COUNT, x_proto=0
     )
     return app

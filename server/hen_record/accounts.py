@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from flask import g
-from flask_jwt_extended import get_jwt_identity, verify_jwt_in_request
+from flask import g, request
+from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 from sqlalchemy import delete, exists, select
@@ -21,13 +21,23 @@ class UnauthorizedError(ApiError):
         super().__init__(401, "unauthorized", message, {"WWW-Authenticate": "Bearer"})
 
 
+def decode_user_id(token: object) -> UUID | None:
+    """Return the user id in `token`, or None if it is not a valid token."""
+    if not isinstance(token, str) or not token.isascii():
+        return None
+    try:
+        return UUID(decode_token(token)["sub"])
+    except (JWTExtendedException, PyJWTError):
+        return None
+
+
 def require_token() -> None:
     """Refuse the request unless its token is valid. The token's user may have been deleted."""
-    try:
-        verify_jwt_in_request()
-    except (JWTExtendedException, PyJWTError) as error:
-        raise UnauthorizedError from error
-    g.user_id = UUID(get_jwt_identity())
+    # The header parsers of Flask-JWT-Extended and Werkzeug both raise on some malformed values.
+    scheme, _, token = request.headers.get("Authorization", "").partition(" ")
+    g.user_id = decode_user_id(token) if scheme.lower() == "bearer" else None
+    if g.user_id is None:
+        raise UnauthorizedError
 
 
 def require_user() -> None:
@@ -38,9 +48,7 @@ def require_user() -> None:
 
 
 def is_existing_user(user_id: UUID) -> bool:
-    # Not the request's session, which would hold a pooled connection during a slow upload.
-    with db.engine.connect() as connection:
-        return bool(connection.scalar(select(exists().where(User.id == user_id))))
+    return bool(db.session.scalar(select(exists().where(User.id == user_id))))
 
 
 def lock_user(user_id: UUID) -> User:

@@ -1,23 +1,17 @@
 """The Socket.IO event `recordsChanged`, a hint that a phone should run a sync cycle."""
 
 import json
-from collections.abc import Iterable, Iterator
-from threading import BoundedSemaphore
+from collections.abc import Iterator
 from uuid import UUID
-from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 import psycopg
 from flask import Flask, current_app
-from flask_jwt_extended import decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import SocketIO, join_room
-from jwt import PyJWTError
 from socketio import PubSubManager
 from sqlalchemy import Engine, func, select
-from werkzeug.exceptions import ServiceUnavailable
 
 from hen_record import limits
-from hen_record.accounts import is_existing_user
+from hen_record.accounts import decode_user_id, is_existing_user
 from hen_record.errors import log_exception
 from hen_record.extensions import db
 
@@ -31,10 +25,10 @@ class PostgresManager(PubSubManager):  # type: ignore[misc]
 
     def __init__(self, engine: Engine) -> None:
         super().__init__(channel="socketio")
-        self.engine = engine
+        self.engine = engine.execution_options(isolation_level="AUTOCOMMIT")
 
     def _publish(self, data: object) -> None:
-        with self.engine.begin() as connection:
+        with self.engine.connect() as connection:
             connection.execute(select(func.pg_notify(self.channel, json.dumps(data))))
 
     def _listen(self) -> Iterator[str]:
@@ -50,34 +44,10 @@ class PostgresManager(PubSubManager):  # type: ignore[misc]
                 self.server.sleep(RECONNECT_DELAY_SECONDS)
 
 
-class SocketLimiter:
-    """Caps open sockets. Each occupies a thread, so without a cap they would starve HTTP."""
-
-    def __init__(self, wsgi_app: WSGIApplication) -> None:
-        self.wsgi_app = wsgi_app
-        self.semaphore = BoundedSemaphore(limits.SOCKETS_PER_PROCESS)
-
-    def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        if not environ["PATH_INFO"].startswith("/socket.io"):
-            return self.wsgi_app(environ, start_response)
-        if not self.semaphore.acquire(blocking=False):
-            return ServiceUnavailable()(environ, start_response)
-        try:
-            return self.wsgi_app(environ, start_response)
-        finally:
-            self.semaphore.release()
-
-
 def handle_connect(auth: object = None) -> bool:
     """Join the socket to its user's room. Returning False refuses the connection."""
-    token = auth.get("token") if isinstance(auth, dict) else None
-    if not isinstance(token, str):
-        return False
-    try:
-        user_id = UUID(decode_token(token)["sub"])
-    except (JWTExtendedException, PyJWTError):
-        return False
-    if not is_existing_user(user_id):
+    user_id = decode_user_id(auth.get("token")) if isinstance(auth, dict) else None
+    if user_id is None or not is_existing_user(user_id):
         return False
     join_room(str(user_id))
     return True
@@ -105,7 +75,6 @@ def init_live_updates(app: Flask) -> None:
     )
     socketio.on_event("connect", handle_connect)
     socketio.on_error_default(handle_socket_error)
-    app.wsgi_app = SocketLimiter(app.wsgi_app)  # type: ignore[method-assign]
 
 
 def emit_records_changed(user_id: UUID, sender_socket_id: str | None) -> None:

@@ -55,3 +55,9 @@ def send_code_email(email: str, code: str) -> None:
     )
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
         connection.send(message)
+
+
+def is_permanent_recipient_refusal(error: OSError) -> bool:
+    return isinstance(error, smtplib.SMTPRecipientsRefused) and all(
+        reply_code >= 500 for reply_code, _ in error.recipients.values()
+    )

@@ -3,6 +3,7 @@
 from io import BytesIO
 from uuid import UUID
 
+from PIL.Image import DecompressionBombError
 from PIL.JpegImagePlugin import JpegImageFile
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
@@ -19,11 +20,13 @@ def check_jpeg(content: bytes) -> None:
     try:
         with JpegImageFile(BytesIO(content)) as image:
             if max(image.size) > limits.PHOTO_EDGE_PIXELS:
-                message = f"The long edge exceeds {limits.PHOTO_EDGE_PIXELS} pixels."
-                raise ApiError(422, "invalid_photo", message)
+                raise DecompressionBombError
             # Only decoding detects truncation. At the smallest scale it needs little memory.
             image.draft(None, (1, 1))
             image.load()
+    except DecompressionBombError as error:
+        message = f"The long edge exceeds {limits.PHOTO_EDGE_PIXELS} pixels."
+        raise ApiError(422, "invalid_photo", message) from error
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(422, "invalid_photo", "The body is not a complete JPEG.") from error
 

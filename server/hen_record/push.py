@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
+from pydantic_core import to_json
 from sqlalchemy import (
     BigInteger,
     Boolean,
@@ -102,7 +103,7 @@ def parse_candidate(index: int, raw_record: object) -> Candidate | None:
         record = RECORD_ADAPTER.validate_python(raw_record)
     except ValidationError:
         return None
-    document = RECORD_ADAPTER.dump_json(record)
+    document = to_json(record, by_alias=True)
     if len(document) > limits.RECORD_BYTES:
         return None
     is_final = record.deleted and record.type in FINAL_TOMBSTONE_TYPES

@@ -5,7 +5,7 @@ from datetime import timedelta
 from enum import StrEnum
 
 from flask import current_app
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func, insert, select, update
 
 from hen_record import clock, limits
 from hen_record.errors import ApiError
@@ -27,17 +27,15 @@ def lock_digest(digest: bytes) -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(int.from_bytes(digest[:8], signed=True))))
 
 
-def add_event(
-    kind: EventKind, email_digest: bytes, client_digest: bytes | None = None
-) -> SignInEvent:
-    event = SignInEvent(
+def add_event(kind: EventKind, email_digest: bytes, client_digest: bytes | None = None) -> int:
+    """Insert an event and return its id."""
+    statement = insert(SignInEvent).values(
         kind=kind,
         email_digest=email_digest,
         client_digest=client_digest,
         occurred_at=clock.get_current_time(),
     )
-    db.session.add(event)
-    return event
+    return db.session.execute(statement.returning(SignInEvent.id)).scalar_one()
 
 
 def get_wait_seconds(condition: ColumnElement[bool], limit: int, window: timedelta) -> int:
@@ -63,8 +61,10 @@ def get_lockout_seconds(email_digest: bytes) -> int:
     return get_wait_seconds(wrong_codes, limits.WRONG_ATTEMPTS_PER_DAY, DAY)
 
 
-def check_email_limits(email_digest: bytes, client_digest: bytes) -> None:
-    """Raise a 429 unless another code may be sent to this address for this client."""
+def reserve_email(email_digest: bytes, client_digest: bytes) -> int:
+    """Count one code e-mail and return its event's id, or raise a 429 if a limit is reached."""
+    lock_digest(email_digest)
+    lock_digest(client_digest)
     sent_emails = match_events(EventKind.EMAIL_SENT, email_digest)
     interval = timedelta(seconds=current_app.config["CODE_EMAIL_INTERVAL_SECONDS"])
     client_limit = current_app.config["CODE_EMAILS_PER_CLIENT_PER_HOUR"]
@@ -77,6 +77,14 @@ def check_email_limits(email_digest: bytes, client_digest: bytes) -> None:
     if wait_seconds:
         message = f"You can ask for another code in {format_wait(wait_seconds)}."
         raise ApiError(429, "rate_limited", message, {"Retry-After": str(wait_seconds)})
+    return add_event(EventKind.EMAIL_SENT, email_digest, client_digest)
+
+
+def mark_email_failed(event_id: int) -> None:
+    """Count the e-mail against its client only, so that an SMTP outage locks no address out."""
+    db.session.execute(
+        update(SignInEvent).where(SignInEvent.id == event_id).values(kind=EventKind.EMAIL_FAILED)
+    )
 
 
 def format_wait(seconds: int) -> str:

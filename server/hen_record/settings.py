@@ -13,7 +13,6 @@ class Settings(BaseSettings):
     model_config = SettingsConfigDict(case_sensitive=True, hide_input_in_errors=True)
 
     DATABASE_URL: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
-    DATABASE_POOL_SIZE: PositiveInt = 8
     JWT_SECRET_KEY: str = Field(min_length=32, repr=False)
 
     MAIL_SERVER: str = Field(min_length=1)
@@ -21,8 +20,8 @@ class Settings(BaseSettings):
     MAIL_PORT: PositiveInt = 587
     MAIL_USE_TLS: bool = True
     MAIL_USE_SSL: bool = False
-    MAIL_USERNAME: str | None = None
-    MAIL_PASSWORD: str | None = Field(default=None, repr=False)
+    MAIL_USERNAME: str = ""
+    MAIL_PASSWORD: str = Field(default="", repr=False)
     MAIL_TIMEOUT_SECONDS: PositiveFloat = 10
 
     CODE_EMAIL_INTERVAL_SECONDS: NonNegativeInt = 60
@@ -40,7 +39,7 @@ class Settings(BaseSettings):
                 "hide_parameters": True,
                 "max_overflow": 0,
                 "pool_pre_ping": True,
-                "pool_size": self.DATABASE_POOL_SIZE,
+                "pool_size": limits.ACTIVE_REQUESTS_PER_PROCESS,
                 "pool_timeout": 10,
             },
             "JWT_ACCESS_TOKEN_EXPIRES": limits.TOKEN_LIFETIME,

@@ -3,9 +3,9 @@
 import hmac
 import re
 import secrets
+import string
 import unicodedata
 from ipaddress import IPv6Address, IPv6Network
-from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
@@ -16,7 +16,7 @@ from hen_record import clock, limits, rate_limits
 from hen_record.accounts import get_or_create_user
 from hen_record.errors import ApiError, log_exception
 from hen_record.extensions import db
-from hen_record.mailer import send_code_email
+from hen_record.mailer import is_permanent_recipient_refusal, send_code_email
 from hen_record.models import SignInCode, SignInEvent
 from hen_record.rate_limits import EventKind
 
@@ -70,28 +70,25 @@ def issue_code(email: str, client_address: str) -> None:
     """Send a new code to `email`. It replaces the previous code only once it has been sent."""
     email_digest = compute_digest("email", email)
     client_digest = compute_digest("client", normalise_client_address(client_address))
-    rate_limits.lock_digest(email_digest)
-    rate_limits.lock_digest(client_digest)
-    rate_limits.check_email_limits(email_digest, client_digest)
-    event = rate_limits.add_event(EventKind.EMAIL_SENT, email_digest, client_digest)
+    event_id = rate_limits.reserve_email(email_digest, client_digest)
     # Release the locks and the connection before the SMTP exchange.
     db.session.commit()
 
-    code = "".join(secrets.choice("0123456789") for _ in range(limits.CODE_DIGITS))
+    code = "".join(secrets.choice(string.digits) for _ in range(limits.CODE_DIGITS))
     try:
         send_code_email(email, code)
     except OSError as error:
-        # A failed e-mail counts against the client only, so an outage locks no address out.
-        event.kind = EventKind.EMAIL_FAILED
-        db.session.commit()
-        if isinstance(error, SMTPRecipientsRefused):
-            raise InvalidEmailError from error
         log_exception(error)
+        rate_limits.mark_email_failed(event_id)
+        db.session.commit()
+        if is_permanent_recipient_refusal(error):
+            raise InvalidEmailError from error
         message = "The code could not be sent just now. Please try again in a little while."
         raise ApiError(503, "mail_unavailable", message) from error
 
     rate_limits.lock_digest(email_digest)
-    db.session.merge(
+    db.session.execute(delete(SignInCode).where(SignInCode.email_digest == email_digest))
+    db.session.add(
         SignInCode(
             email_digest=email_digest,
             code_digest=compute_digest("code", email, code),
