@@ -1,5 +1,6 @@
+import pytest
 import schemathesis
-from hypothesis import HealthCheck, Phase, settings
+from hypothesis import HealthCheck, given, settings, strategies
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
@@ -16,26 +17,30 @@ RESPONSE_CHECKS = [
     response_schema_conformance,
 ]
 
-# The coverage phase alone would take half a minute, and the other tests check the bounds.
-config = schemathesis.Config.from_dict({"phases": {"coverage": {"enabled": False}}})
-schema = schemathesis.openapi.from_path(OPENAPI_PATH, config=config)
+SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)
+OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 
 
 def test_openapi_file_matches_the_routes():
     assert OPENAPI_PATH.read_text() == render_openapi(), "run python -m hen_record.export_openapi"
 
 
-@schema.parametrize()
+# Not SCHEMA.parametrize(): its tests share one node id, of which pytest-xdist runs only one.
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
 @settings(
-    max_examples=40,
+    max_examples=50,
     derandomize=True,
     database=None,
     deadline=None,
-    phases=[Phase.explicit, Phase.generate],
     suppress_health_check=list(HealthCheck),
 )
-def test_generated_request_gets_a_documented_response(case, live_server, phone):
-    case.call_and_validate(
+@given(data=strategies.data())
+def test_generated_request_gets_a_documented_response(live_server, phone, operation, data):
+    valid_or_invalid_cases = strategies.one_of(
+        operation.as_strategy(generation_mode=mode) for mode in schemathesis.GenerationMode
+    )
+
+    data.draw(valid_or_invalid_cases).call_and_validate(
         base_url=live_server.url,
         headers={"Authorization": f"Bearer {phone.token}"},
         checks=RESPONSE_CHECKS,
