@@ -1,7 +1,9 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -28,6 +30,10 @@ export function parseLocalDate(date: LocalDate | YearMonth): Date {
 
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+export function shiftMonth(month: YearMonth, monthCount: number): YearMonth {
+  return getYearMonth(toLocalDate(addMonths(parseISO(month), monthCount)));
 }
 
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
@@ -68,6 +74,32 @@ export function listDates({ start, end }: DateRange): LocalDate[] {
   return Array.from({ length: countDaysBetween(start, end) + 1 }, (_, index) =>
     shiftDate(start, index),
   );
+}
+
+/** Returns rows of seven days from Monday. Days outside `month` are null. */
+export function listCalendarWeeks(
+  month: YearMonth,
+): Array<Array<LocalDate | null>> {
+  const dates = listDates(getMonthRange(month));
+  const leadingCount = getISODay(parseISO(month)) - 1;
+  return Array.from(
+    { length: Math.ceil((leadingCount + dates.length) / 7) },
+    (_week, weekIndex) =>
+      Array.from(
+        { length: 7 },
+        (_day, dayIndex) =>
+          dates[weekIndex * 7 + dayIndex - leadingCount] ?? null,
+      ),
+  );
+}
+
+/** The twelve whole months that end with the month of `date`. */
+export function getLastTwelveMonths(date: LocalDate): DateRange {
+  const month = getYearMonth(date);
+  return {
+    start: `${shiftMonth(month, -11)}-01`,
+    end: getMonthRange(month).end,
+  };
 }
 
 /** Today and the six days before it. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatDayPhrase, type LocalDate } from './dates';
-import { formatCount } from './numbers';
+import { formatCount, sumValues } from './numbers';
 import { EGG_FLAGS, type EggFlag, type EggRecord } from './records';
 import { createTextSchema } from './text';
 
@@ -28,8 +28,19 @@ export function createSingleEggInput(date: LocalDate): EggInput {
   };
 }
 
+export function sumEggs(records: Array<Pick<EggRecord, 'count'>>): number {
+  return sumValues(records.map(record => record.count));
+}
+
 export function listEggFlags(record: Pick<EggRecord, EggFlag>): EggFlag[] {
   return EGG_FLAGS.filter(flag => record[flag]);
+}
+
+/** Only a merge of two phones' records can put a day above the limit. */
+export function findDayOverLimit(records: EggRecord[]): LocalDate | null {
+  const isOverLimit = (date: LocalDate): boolean =>
+    sumEggs(records.filter(record => record.date === date)) > DAILY_EGG_LIMIT;
+  return records.map(record => record.date).find(isOverLimit) ?? null;
 }
 
 interface EggLimitCheck {

@@ -11,7 +11,7 @@ export const healthSchema = z
   })
   .refine(({ symptomCode, text }) => symptomCode !== null || text !== '', {
     path: ['text'],
-    message: 'Choose a sign, or describe what you saw.',
+    message: 'Choose a symptom, or describe what you saw.',
   });
 
 export type HealthInput = z.input<typeof healthSchema>;

@@ -1,4 +1,4 @@
-import { getYearRange, type DateRange } from './dates';
+import { formatFullDate, getYearRange, type DateRange } from './dates';
 import type { Observation } from './records';
 
 export interface MoultBand extends DateRange {
@@ -26,8 +26,10 @@ export function findMoultBands(
   return bands;
 }
 
-export function clipBandsToYear(bands: MoultBand[], year: number): MoultBand[] {
-  const { start, end } = getYearRange(year);
+export function clipBands(
+  bands: MoultBand[],
+  { start, end }: DateRange,
+): MoultBand[] {
   return bands
     .filter(band => band.start <= end && band.end >= start)
     .map(band => ({
@@ -35,4 +37,15 @@ export function clipBandsToYear(bands: MoultBand[], year: number): MoultBand[] {
       end: band.end > end ? end : band.end,
       isOpen: band.isOpen && band.end <= end,
     }));
+}
+
+export function clipBandsToYear(bands: MoultBand[], year: number): MoultBand[] {
+  return clipBands(bands, getYearRange(year));
+}
+
+/** "3 September 2026 to 20 November 2026" */
+export function describeMoultBand({ start, end, isOpen }: MoultBand): string {
+  return isOpen
+    ? `From ${formatFullDate(start)}, no end recorded`
+    : `${formatFullDate(start)} to ${formatFullDate(end)}`;
 }

@@ -145,6 +145,12 @@ export interface ObservationDetail extends Observation {
   previousWeightDate: LocalDate | null;
 }
 
+/** An observation's photo with the observation's date. */
+export interface CombPhoto {
+  photoId: string;
+  date: LocalDate;
+}
+
 export type JournalEntry =
   | { type: 'eggRecord'; record: EggRecord }
   | { type: 'observation'; record: ObservationDetail }

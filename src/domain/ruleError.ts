@@ -5,3 +5,10 @@ export class RuleError extends Error {
     this.name = 'RuleError';
   }
 }
+
+/** Returns the text to show for a failed write. */
+export function describeWriteError(error: unknown): string {
+  return error instanceof RuleError
+    ? error.message
+    : 'That could not be saved. Check that the phone has some free space, then try again.';
+}

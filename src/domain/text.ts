@@ -22,3 +22,7 @@ export function createTextSchema(label: string, maxLength = MAX_TEXT_LENGTH) {
       `${label} can hold up to ${formatNumber(maxLength)} characters.`,
     );
 }
+
+export function capitalise(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

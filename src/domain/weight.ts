@@ -1,4 +1,4 @@
-import { countDaysBetween } from './dates';
+import { countDaysBetween, type LocalDate } from './dates';
 import { formatNumber } from './numbers';
 import type { ObservationDetail } from './records';
 
@@ -11,6 +11,11 @@ export const OUNCES_PER_POUND = 16;
 
 const COMPARISON_WINDOW_DAYS = 30;
 const FLAGGED_CHANGE_PERCENT = 10;
+
+export interface Weighing {
+  date: LocalDate;
+  weightG: number;
+}
 
 export interface PoundsAndOunces {
   pounds: number;

@@ -1,5 +1,5 @@
 import { getLastSevenDays, listDates, type LocalDate } from '../domain/dates';
-import { sumValues } from '../domain/numbers';
+import { sumEggs } from '../domain/eggs';
 import type { HenProfile } from '../domain/records';
 import { selectHens } from './henService';
 import type { ServiceContext } from './serviceContext';
@@ -38,14 +38,12 @@ export async function getFlock(
     .where('vetFlag', '=', true)
     .execute();
 
-  const sumEggs = (
-    matches: (record: (typeof eggRecords)[number]) => boolean,
-  ): number =>
-    sumValues(eggRecords.filter(matches).map(record => record.count));
   const flockHens = hens.map(hen => ({
     ...hen,
     todayEggCount: sumEggs(
-      record => record.date === today && record.henId === hen.id,
+      eggRecords.filter(
+        record => record.date === today && record.henId === hen.id,
+      ),
     ),
     hasOpenVetFlag: openVetEntries.some(entry => entry.henId === hen.id),
   }));
@@ -53,7 +51,7 @@ export async function getFlock(
     activeHens: flockHens.filter(hen => hen.status === 'active'),
     archivedHens: flockHens.filter(hen => hen.status !== 'active'),
     dailyEggCounts: listDates(week).map(date =>
-      sumEggs(record => record.date === date),
+      sumEggs(eggRecords.filter(record => record.date === date)),
     ),
   };
 }

@@ -44,3 +44,29 @@ export function listHealthEntries(
     .orderBy('updatedAt', 'desc')
     .execute();
 }
+
+export interface HealthSummary {
+  /** Vet-flagged entries first, then newest first. */
+  openEntries: HealthEntry[];
+  hasResolvedEntries: boolean;
+}
+
+export async function getHealthSummary(
+  { database }: ServiceContext,
+  henId: string,
+): Promise<HealthSummary> {
+  const entries = database
+    .selectFrom('healthEntry')
+    .selectAll()
+    .where('henId', '=', henId);
+  return {
+    openEntries: await entries
+      .where('status', '=', 'open')
+      .orderBy('vetFlag', 'desc')
+      .orderBy('date', 'desc')
+      .execute(),
+    hasResolvedEntries:
+      (await entries.where('status', '=', 'resolved').limit(1).execute())
+        .length > 0,
+  };
+}

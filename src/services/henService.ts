@@ -158,10 +158,11 @@ export function saveHen(
   });
 }
 
+/** Resolves to the hen's id. */
 export function archiveHen(
   context: ServiceContext,
   { id, input }: { id: string; input: ArchiveInput },
-): Promise<void> {
+): Promise<string> {
   return runWrite(context, async ({ transaction, now, today }) => {
     const { status, date } = archiveSchema.parse(input);
     const hen = await requireHen(transaction, id);
@@ -184,5 +185,6 @@ export function archiveHen(
       { id, status, statusDate: date },
       now,
     );
+    return id;
   });
 }

@@ -111,7 +111,7 @@ export function saveObservation(
         assertNotFuture(input.date, scope.today);
         throw new RuleError(
           'That time has not come yet. Choose an earlier one.',
-          'at',
+          'date',
         );
       }
       return input;

@@ -1,18 +1,16 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/schema';
 import type { DateRange, LocalDate } from '../domain/dates';
 import {
   ENTRY_TYPES,
   type EntryType,
+  type HealthStatus,
   type JournalEntry,
 } from '../domain/records';
 import { selectObservations } from './observationService';
 import type { ServiceContext } from './serviceContext';
 
 const DAYS_PER_PAGE = 15;
-
-/** Sorts after every date, so that the first page includes entries dated after today. */
-const NO_UPPER_BOUND = '9999-12-31';
 
 export interface TimelineDay {
   date: LocalDate;
@@ -26,26 +24,48 @@ export interface TimelinePage {
   nextCursor: LocalDate | null;
 }
 
-export interface TimelineRequest {
-  henId: string;
+export interface TimelineFilter {
   types?: readonly EntryType[];
+  range?: DateRange;
+  /** Applies to health entries only. */
+  healthStatus?: HealthStatus;
+}
+
+export interface TimelineRequest extends TimelineFilter {
+  henId: string;
   before?: LocalDate | null;
   dayCount?: number;
 }
 
 type StoredEntry = JournalEntry & { record: { updatedAt: number } };
 
+function buildCondition(
+  type: EntryType,
+  { henId, range, before, healthStatus }: TimelineRequest,
+): RawBuilder<boolean> {
+  const conditions = [sql`henId = ${henId}`];
+  if (range) {
+    conditions.push(sql`date BETWEEN ${range.start} AND ${range.end}`);
+  }
+  if (before) {
+    conditions.push(sql`date < ${before}`);
+  }
+  if (healthStatus && type === 'healthEntry') {
+    conditions.push(sql`status = ${healthStatus}`);
+  }
+  return sql`${sql.join(conditions, sql` AND `)}`;
+}
+
 async function listEntryDates(
   database: Database,
-  henId: string,
   types: readonly EntryType[],
-  before: LocalDate,
+  request: TimelineRequest,
   limit: number,
 ): Promise<LocalDate[]> {
   const datesByType = types.map(
     type => sql`SELECT date FROM (
       SELECT DISTINCT date FROM ${sql.table(type)}
-      WHERE henId = ${henId} AND date < ${before} ORDER BY date DESC LIMIT ${limit}
+      WHERE ${buildCondition(type, request)} ORDER BY date DESC LIMIT ${limit}
     )`,
   );
   const { rows } = await sql<{ date: LocalDate }>`
@@ -56,38 +76,29 @@ async function listEntryDates(
 
 async function listEntries(
   database: Database,
-  henId: string,
   type: EntryType,
-  range: DateRange,
+  request: TimelineRequest,
 ): Promise<StoredEntry[]> {
-  const isInRange = sql<boolean>`date BETWEEN ${range.start} AND ${range.end}`;
+  const condition = buildCondition(type, request);
   const records =
     type === 'observation'
-      ? await selectObservations(database, henId).where(isInRange).execute()
-      : await database
-          .selectFrom(type)
-          .selectAll()
-          .where('henId', '=', henId)
-          .where(isInRange)
-          .execute();
+      ? await selectObservations(database, request.henId)
+          .where(condition)
+          .execute()
+      : await database.selectFrom(type).selectAll().where(condition).execute();
   return records.map(record => ({ type, record } as StoredEntry));
 }
 
 /** Returns whole days of a hen's entries, newest day first. */
 export async function getTimelinePage(
   { database }: ServiceContext,
-  {
-    henId,
-    types = ENTRY_TYPES,
-    before,
-    dayCount = DAYS_PER_PAGE,
-  }: TimelineRequest,
+  request: TimelineRequest,
 ): Promise<TimelinePage> {
+  const { types = ENTRY_TYPES, dayCount = DAYS_PER_PAGE } = request;
   const datesWithLookahead = await listEntryDates(
     database,
-    henId,
     types,
-    before ?? NO_UPPER_BOUND,
+    request,
     dayCount + 1,
   );
   const dates = datesWithLookahead.slice(0, dayCount);
@@ -96,7 +107,9 @@ export async function getTimelinePage(
   }
   const range = { start: dates[dates.length - 1], end: dates[0] };
   const entriesByType = await Promise.all(
-    types.map(type => listEntries(database, henId, type, range)),
+    types.map(type =>
+      listEntries(database, type, { ...request, range, before: null }),
+    ),
   );
   const entries = entriesByType
     .flat()

@@ -21,6 +21,7 @@ export const colors = {
   inactive: '#9AA1AD',
   emptyEgg: '#DDD8CC',
   scrim: '#0A285A',
+  scrimOverlay: 'rgba(10, 40, 90, 0.45)',
   viewfinder: '#0B1220',
 
   vet: '#6C3B62',

@@ -1,0 +1,18 @@
+export const Routes = {
+  Tabs: 'Tabs',
+  Flock: 'Flock',
+  Coop: 'Coop',
+  HenDetail: 'HenDetail',
+  HenForm: 'HenForm',
+  EggForm: 'EggForm',
+  ObservationForm: 'ObservationForm',
+  HealthForm: 'HealthForm',
+  CareForm: 'CareForm',
+  Lookback: 'Lookback',
+  CoopLogForm: 'CoopLogForm',
+  GuideNotes: 'GuideNotes',
+  Settings: 'Settings',
+  PrivacyPolicy: 'PrivacyPolicy',
+  SignIn: 'SignIn',
+  Restore: 'Restore',
+} as const;

@@ -1,0 +1,119 @@
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import {
+  countDaysBetween,
+  formatMonthName,
+  getMonthRange,
+  getYearMonth,
+  parseLocalDate,
+  toLocalDate,
+  type DateRange,
+  type LocalDate,
+  type YearMonth,
+} from '../domain/dates';
+import { clipBands, type MoultBand } from '../domain/moult';
+import { colors, fonts } from '../theme';
+import type { Shape } from './shapes';
+
+/** Space under the plot for the month initials. */
+export const AXIS_HEIGHT = 22;
+
+export interface Span {
+  x: number;
+  width: number;
+}
+
+/** Maps the days of a range of whole months linearly onto a width. */
+export interface TimeAxis {
+  range: DateRange;
+  width: number;
+  months: Array<Span & { month: YearMonth }>;
+  /** The middle of the day. */
+  getX(date: LocalDate): number;
+  getSpan(range: DateRange): Span;
+}
+
+export interface Chart {
+  width: number;
+  height: number;
+  shapes: Shape[];
+}
+
+export function createTimeAxis(range: DateRange, width: number): TimeAxis {
+  const dayWidth = width / (countDaysBetween(range.start, range.end) + 1);
+  const getSpan = ({ start, end }: DateRange): Span => ({
+    x: countDaysBetween(range.start, start) * dayWidth,
+    width: (countDaysBetween(start, end) + 1) * dayWidth,
+  });
+  const months = eachMonthOfInterval({
+    start: parseLocalDate(range.start),
+    end: parseLocalDate(range.end),
+  })
+    .map(firstDay => getYearMonth(toLocalDate(firstDay)))
+    .map(month => ({ month, ...getSpan(getMonthRange(month)) }));
+  return {
+    range,
+    width,
+    months,
+    getSpan,
+    getX: date => (countDaysBetween(range.start, date) + 0.5) * dayWidth,
+  };
+}
+
+export function buildLabel(
+  text: string,
+  x: number,
+  y: number,
+  textAnchor: 'start' | 'middle' | 'end' = 'middle',
+  fill: string = colors.textSecondary,
+): Shape {
+  return {
+    kind: 'text',
+    text,
+    x,
+    y,
+    textAnchor,
+    fill,
+    fontFamily: fonts.bold,
+    fontSize: 11,
+  };
+}
+
+export function buildMonthLabels(axis: TimeAxis, chartHeight: number): Shape[] {
+  return axis.months.map(({ month, x, width }) =>
+    buildLabel(formatMonthName(month)[0], x + width / 2, chartHeight - 4),
+  );
+}
+
+const MIN_BAND_WIDTH = 4;
+
+/** Draws the part of each band that lies on the axis. An open band ends in a dashed edge. */
+export function buildMoultBands(
+  axis: TimeAxis,
+  bands: MoultBand[],
+  y: number,
+  height: number,
+  fill: string = colors.moultSurface,
+): Shape[] {
+  return clipBands(bands, axis.range).flatMap(band => {
+    const span = axis.getSpan(band);
+    const width = Math.max(span.width, MIN_BAND_WIDTH);
+    const x = Math.min(span.x, axis.width - width);
+    const area: Shape = {
+      kind: 'rect',
+      x,
+      y,
+      width,
+      height,
+      rx: Math.min(6, width / 2),
+      fill,
+    };
+    const openEdge: Shape = {
+      kind: 'path',
+      d: `M${x + width - 1} ${y}v${height}`,
+      stroke: colors.heading,
+      strokeWidth: 1.5,
+      strokeDasharray: '3 3',
+    };
+    return band.isOpen ? [area, openEdge] : [area];
+  });
+}
