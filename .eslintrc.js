@@ -41,6 +41,7 @@ function restrictImports(files, group) {
 module.exports = {
   root: true,
   extends: '@react-native',
+  rules: { 'react/react-in-jsx-scope': 'off' },
   ignorePatterns: ['build/', 'server/', 'playwright-report/'],
   overrides: [
     {

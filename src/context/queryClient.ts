@@ -1,0 +1,28 @@
+import { QueryClient } from '@tanstack/react-query';
+
+/** Prefix of queries that read the database. */
+export const JOURNAL_KEY = 'journal';
+
+/** Prefix of queries that read the photo directory. Local writes never change their results. */
+export const PHOTO_FILE_KEY = 'photoFile';
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // The default `networkMode` pauses local queries while the phone is offline.
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity },
+    },
+  });
+}
+
+/** Refetches mounted queries under `prefix` and drops the rest, so that no screen opens with outdated data. */
+export function refreshQueries(
+  queryClient: QueryClient,
+  prefix: typeof JOURNAL_KEY | typeof PHOTO_FILE_KEY,
+): Promise<void> {
+  queryClient.removeQueries({
+    queryKey: [prefix],
+    predicate: query => query.getObserversCount() === 0,
+  });
+  return queryClient.invalidateQueries({ queryKey: [prefix] });
+}

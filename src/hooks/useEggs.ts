@@ -1,0 +1,64 @@
+import { showToast, showWriteError } from '../components/popups/toast';
+import { useToday } from '../context/TodayContext';
+import { getMonthRange, type LocalDate, type YearMonth } from '../domain/dates';
+import type { Hen } from '../domain/records';
+import {
+  addEggToday,
+  countEggsOnDay,
+  getEggTotals,
+  getEggYear,
+  listEggRecords,
+  saveEggRecord,
+} from '../services/eggService';
+import { useDeleteRecord } from './useDeleteRecord';
+import { useJournalQuery } from './useJournalQuery';
+import { useJournalWrite } from './useJournalWrite';
+
+export function useEggTotals(henId: string) {
+  return useJournalQuery('eggTotals', getEggTotals, henId, useToday());
+}
+
+export function useEggYear(hen: Hen, year: number) {
+  return useJournalQuery('eggYear', getEggYear, hen, year, useToday());
+}
+
+export function useEggRecords(henId: string, month: YearMonth) {
+  return useJournalQuery(
+    'eggRecords',
+    listEggRecords,
+    henId,
+    getMonthRange(month),
+  );
+}
+
+export function useEggCountOnDay(henId: string, date: LocalDate) {
+  return useJournalQuery(
+    'eggCountOnDay',
+    ({ database }, ...args: [string, LocalDate]) =>
+      countEggsOnDay(database, ...args),
+    henId,
+    date,
+  );
+}
+
+export function useSaveEggRecord() {
+  return useJournalWrite(saveEggRecord);
+}
+
+/** Egg +1: adds one egg today, then shows Undo or the reason for refusal. */
+export function useAddEgg(hen: Hen): () => Promise<void> {
+  const addEgg = useJournalWrite(addEggToday);
+  const deleteRecord = useDeleteRecord();
+  return async () => {
+    try {
+      const id = await addEgg(hen.id);
+      showToast({
+        message: `One egg for ${hen.name}`,
+        icon: 'egg',
+        onUndo: () => deleteRecord({ type: 'eggRecord', id }),
+      });
+    } catch (error) {
+      showWriteError(error);
+    }
+  };
+}
