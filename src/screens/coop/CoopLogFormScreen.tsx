@@ -1,0 +1,3 @@
+export function CoopLogFormScreen() {
+  return null;
+}

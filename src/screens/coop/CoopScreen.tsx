@@ -1,0 +1,3 @@
+export function CoopScreen() {
+  return null;
+}

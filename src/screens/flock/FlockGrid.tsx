@@ -1,0 +1,90 @@
+import Archive from 'lucide-react-native/icons/archive';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { RowGroup } from '../../components/cards/RowGroup';
+import { GuideBubble } from '../../components/common/GuideBubble';
+import { SwitchRow } from '../../components/inputs/SwitchRow';
+import { formatCount } from '../../domain/numbers';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import type { Flock, FlockHen } from '../../services/flockService';
+import { spacing, TOAST_CLEARANCE } from '../../theme';
+import { EggsTodayCard } from './EggsTodayCard';
+import { HenCard } from './HenCard';
+
+type GridRow = FlockHen[] | 'archiveSwitch';
+
+function splitIntoRows(hens: FlockHen[], columnCount: number): FlockHen[][] {
+  return Array.from(
+    { length: Math.ceil(hens.length / columnCount) },
+    (_, index) => hens.slice(index * columnCount, (index + 1) * columnCount),
+  );
+}
+
+export function FlockGrid({ flock }: { flock: Flock }) {
+  const { activeHens, archivedHens } = flock;
+  const columnCount = useIsLargeText() ? 1 : 2;
+  const [isArchiveShown, setIsArchiveShown] = useState(false);
+
+  const rows: GridRow[] = splitIntoRows(activeHens, columnCount);
+  if (archivedHens.length > 0) {
+    rows.push(
+      'archiveSwitch',
+      ...splitIntoRows(isArchiveShown ? archivedHens : [], columnCount),
+    );
+  }
+
+  function renderRow({ item: row }: { item: GridRow }) {
+    if (row === 'archiveSwitch') {
+      return (
+        <View style={styles.switchRow}>
+          <RowGroup>
+            <SwitchRow
+              icon={Archive}
+              surface="tile"
+              title="Show archived hens"
+              subtitle={formatCount(archivedHens.length, 'hen')}
+              value={isArchiveShown}
+              onChange={setIsArchiveShown}
+            />
+          </RowGroup>
+        </View>
+      );
+    }
+    return (
+      <View style={styles.row}>
+        {row.map(hen => (
+          <HenCard key={hen.id} hen={hen} />
+        ))}
+        {row.length < columnCount && <View style={styles.emptyCell} />}
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={row => (row === 'archiveSwitch' ? row : row[0].id)}
+      renderItem={renderRow}
+      initialNumToRender={4}
+      ListHeaderComponent={
+        activeHens.length > 0 ? (
+          <EggsTodayCard flock={flock} />
+        ) : (
+          <GuideBubble text="The run is quiet for now. Their stories are kept below, and there is room for a new hen whenever you are ready." />
+        )
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: TOAST_CLEARANCE,
+  },
+  row: { flexDirection: 'row', gap: spacing.gap, paddingTop: spacing.gap },
+  switchRow: { paddingTop: spacing.gap },
+  emptyCell: { flex: 1 },
+});

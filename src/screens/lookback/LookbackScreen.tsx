@@ -1,0 +1,3 @@
+export function LookbackScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportJournalRow() {
+  return null;
+}
