@@ -1,0 +1,38 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { AppPage } from './AppPage';
+
+export const test = base.extend({
+  fontScale: [1, { option: true }],
+  screenshotDirectory: [null, { option: true }],
+
+  /** A fresh install. An uncaught error in the page fails the test. */
+  app: async ({ page, fontScale }, use) => {
+    const pageErrors = [];
+    page.on('pageerror', error => pageErrors.push(error));
+    const app = new AppPage(page);
+    await app.launch({ fontScale });
+    await use(app);
+    expect(pageErrors).toEqual([]);
+  },
+
+  /** Saves a screenshot in the screenshot projects, and scans for accessibility faults in the others. */
+  capture: async ({ app, page, screenshotDirectory }, use) => {
+    await use(async name => {
+      await app.waitUntilStill();
+      if (screenshotDirectory) {
+        await page.screenshot({ path: `${screenshotDirectory}/${name}.png` });
+        return;
+      }
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const faults = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .flatMap(({ id, nodes }) =>
+          nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
+        );
+      expect.soft(faults, name).toEqual([]);
+    });
+  },
+});
+
+export { expect };
