@@ -1,6 +1,11 @@
-export const GUIDE_TOPICS = ['comb', 'crop', 'moult', 'vet'] as const;
+export type GuideTopic = 'comb' | 'crop' | 'moult' | 'vet';
 
-export type GuideTopic = (typeof GUIDE_TOPICS)[number];
+export const GUIDE_TOPIC_LABELS: Record<GuideTopic, string> = {
+  comb: 'Comb',
+  crop: 'Crop',
+  moult: 'Moult',
+  vet: 'Vet',
+};
 
 export interface GuideNoteSection {
   heading: string;
@@ -8,17 +13,18 @@ export interface GuideNoteSection {
 }
 
 export interface GuideNote {
-  /** The short name on the topic's tab. */
-  label: string;
   title: string;
+  /** Describes the illustration for screen readers. */
+  illustrationLabel: string;
   introduction: string;
   sections: GuideNoteSection[];
 }
 
 export const GUIDE_NOTES: Record<GuideTopic, GuideNote> = {
   comb: {
-    label: 'Comb',
     title: 'A healthy comb',
+    illustrationLabel:
+      'Five combs: bright red, pink, pale, scabbed, and purple or dark',
     introduction:
       'I look at the comb first. Learn her usual colour, and you will notice when it changes.',
     sections: [
@@ -41,8 +47,9 @@ export const GUIDE_NOTES: Record<GuideTopic, GuideNote> = {
     ],
   },
   crop: {
-    label: 'Crop',
     title: 'A healthy crop',
+    illustrationLabel:
+      'The crop at the base of a hen’s neck, flat in the morning and round in the evening',
     introduction:
       'The crop is her food store, at the base of her neck. It tells you most in the morning, before she has eaten.',
     sections: [
@@ -65,8 +72,9 @@ export const GUIDE_NOTES: Record<GuideTopic, GuideNote> = {
     ],
   },
   moult: {
-    label: 'Moult',
     title: 'A healthy moult',
+    illustrationLabel:
+      'A hen numbered in the order of her moult: head, neck, breast, body, wings, tail',
     introduction:
       'About once a year, as the days shorten, she changes her whole coat. It looks worse than it is.',
     sections: [
@@ -89,8 +97,8 @@ export const GUIDE_NOTES: Record<GuideTopic, GuideNote> = {
     ],
   },
   vet: {
-    label: 'Vet',
     title: 'When to see a vet',
+    illustrationLabel: 'A hen beside a vet’s bag',
     introduction:
       'Hens hide early illness, so trust what you notice. I am a keeper, not a vet, and when in doubt I ask one.',
     sections: [

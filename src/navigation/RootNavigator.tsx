@@ -4,6 +4,7 @@ import { Routes } from '../constants/routes';
 import { ObservationFormScreen } from '../screens/body/ObservationFormScreen';
 import { CareFormScreen } from '../screens/care/CareFormScreen';
 import { EggFormScreen } from '../screens/eggs/EggFormScreen';
+import { GuideNotesScreen } from '../screens/guide/GuideNotesScreen';
 import { HealthFormScreen } from '../screens/health/HealthFormScreen';
 import { HenDetailScreen } from '../screens/hen/HenDetailScreen';
 import { HenFormScreen } from '../screens/hen/HenFormScreen';
@@ -40,6 +41,7 @@ export function RootNavigator() {
         <Stack.Screen name={Routes.CareForm} component={CareFormScreen} />
         <Stack.Screen name={Routes.Lookback} component={LookbackScreen} />
         <Stack.Screen name={Routes.CoopLogForm} component={CoopLogFormScreen} />
+        <Stack.Screen name={Routes.GuideNotes} component={GuideNotesScreen} />
         <Stack.Screen name={Routes.Settings} component={SettingsScreen} />
         <Stack.Screen
           name={Routes.PrivacyPolicy}
