@@ -37,7 +37,7 @@ export function GuideNotesScreen({ route }: ScreenProps<'GuideNotes'>) {
   const Illustration = ILLUSTRATIONS[topic];
   return (
     <Screen>
-      <ScreenHeader title="Guide notes" />
+      <ScreenHeader title="Guide Notes" />
       <View style={styles.tabs}>
         <SegmentedTabs
           labels={GUIDE_TOPIC_LABELS}
