@@ -82,3 +82,8 @@ export function confirmPicker(platform, dateTime) {
     platform.DateTimePicker.mock.lastCall[0].onConfirm(new Date(dateTime)),
   );
 }
+
+export async function openHen(platform, name = 'Marigold') {
+  await renderApp(platform);
+  await press(`Open ${name}`);
+}

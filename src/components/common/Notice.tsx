@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 
@@ -10,9 +11,7 @@ interface NoticeProps extends PropsWithChildren {
 
 /** A calm message that screen readers announce. `children` are its actions. */
 export function Notice({ message, children }: NoticeProps) {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return (
     <View style={styles.notice}>
       <View style={styles.row}>

@@ -15,7 +15,6 @@ import type { RecordReference } from '../../services/deletionService';
 import { spacing } from '../../theme';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
-import { AppText } from '../common/AppText';
 import { BottomBar } from '../common/BottomBar';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
@@ -23,6 +22,7 @@ import { DeletePrompt } from '../popups/DeletePrompt';
 import { Sheet } from '../popups/Sheet';
 import { SheetIntro } from '../popups/SheetIntro';
 import { hideToast, showToast } from '../popups/toast';
+import { FormMessage } from './FormMessage';
 
 interface FormScreenProps extends PropsWithChildren {
   title: string;
@@ -89,18 +89,7 @@ export function FormScreen({
           {children}
         </ScrollView>
         <BottomBar>
-          {form.message !== undefined && (
-            <AppText
-              role="alert"
-              aria-live="polite"
-              variant="label"
-              color="overdue"
-              isCentered
-              isCompact
-            >
-              {form.message}
-            </AppText>
-          )}
+          <FormMessage message={form.message} />
           <Button
             label={saveLabel}
             isBusy={form.isSaving || photo?.isResizing}

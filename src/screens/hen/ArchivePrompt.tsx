@@ -1,8 +1,7 @@
-import { Button } from '../../components/buttons/Button';
 import { HenPortrait } from '../../components/common/HenPortrait';
-import { Notice } from '../../components/common/Notice';
 import { ChoiceField } from '../../components/inputs/ChoiceField';
 import { DateField } from '../../components/inputs/DateField';
+import { SheetFormActions } from '../../components/popups/SheetFormActions';
 import { SheetIntro } from '../../components/popups/SheetIntro';
 import { ARCHIVE_STATUS_LABELS } from '../../constants/labels';
 import { useToday } from '../../context/TodayContext';
@@ -18,17 +17,12 @@ interface ArchivePromptProps {
 
 export function ArchivePrompt({ hen, onClose }: ArchivePromptProps) {
   const archiveHen = useArchiveHen();
-  const { control, submit, isSaving, formState } = useJournalForm({
+  const form = useJournalForm({
     schema: archiveSchema,
     defaultValues: { date: useToday() } as ArchiveInput,
     save: input => archiveHen({ id: hen.id, input }),
   });
-
-  async function archive(): Promise<void> {
-    if ((await submit()) !== null) {
-      onClose();
-    }
-  }
+  const { control } = form;
 
   return (
     <>
@@ -44,15 +38,11 @@ export function ArchivePrompt({ hen, onClose }: ArchivePromptProps) {
         labels={ARCHIVE_STATUS_LABELS}
       />
       <DateField control={control} name="date" label="When" />
-      {formState.errors.root?.message !== undefined && (
-        <Notice message={formState.errors.root.message} />
-      )}
-      <Button
-        label={`Archive ${hen.name}`}
-        isBusy={isSaving}
-        onPress={archive}
+      <SheetFormActions
+        form={form}
+        saveLabel={`Archive ${hen.name}`}
+        onClose={onClose}
       />
-      <Button label="Cancel" variant="quiet" onPress={onClose} />
     </>
   );
 }
