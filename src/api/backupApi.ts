@@ -1,4 +1,3 @@
-/// <reference types="react-native" />
 import type { ServerSchemas, SyncRecord } from './syncRecord';
 
 export const MAX_PUSH_RECORDS = 500;

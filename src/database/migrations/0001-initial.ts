@@ -85,8 +85,9 @@ const STATEMENTS = [
   'CREATE INDEX coopLogByDate ON coopLog (date)',
   'CREATE INDEX coopLogByKind ON coopLog (kind, date)',
   'CREATE INDEX photoByOwner ON photo (ownerId, takenAt)',
+  // Partial, so that a restore writes nothing to them. A query must contain the literal `dirty = 1`.
   ...SYNCED_TABLES.map(
-    table => `CREATE INDEX ${table}ByDirty ON ${table} (dirty, id)`,
+    table => `CREATE INDEX ${table}ByDirty ON ${table} (dirty) WHERE dirty = 1`,
   ),
 ];
 

@@ -12,6 +12,7 @@ import {
   groupByType,
   listDataColumns,
   listIds,
+  matchIds,
   pickData,
   readLocalVersions,
   type LocalVersion,
@@ -49,33 +50,29 @@ async function storeLiveRecords(
   await transaction
     .deleteFrom('tombstone')
     .where('type', '=', type)
-    .where('id', 'in', listIds(records))
+    .where(matchIds(records))
     .execute();
-  // An upsert, unlike a replace, keeps the local-only `remoteId` of a photo.
-  const updatedColumns = [...listDataColumns(type), 'updatedAt', 'dirty'];
-  await withCommonColumns(transaction)
-    .insertInto(type)
-    .values(
-      records.map(({ id, updatedAt, data }) => ({
-        ...pickData(type, data!),
-        id,
-        updatedAt: Date.parse(updatedAt),
-        dirty: false,
-      })),
-    )
-    .onConflict(conflict =>
-      conflict
-        .column('id')
-        .doUpdateSet(
-          Object.fromEntries(
-            updatedColumns.map(column => [
-              column,
-              sql.ref(`excluded.${column}`),
-            ]),
-          ),
-        ),
-    )
-    .execute();
+  const columns = ['id', 'updatedAt', 'dirty', ...listDataColumns(type)].map(
+    column => sql.ref(column),
+  );
+  const rows = records.map(({ id, updatedAt, data }) => [
+    id,
+    Date.parse(updatedAt),
+    false,
+    ...Object.values(pickData(type, data!)),
+  ]);
+  const values = columns.map((_, index) => sql`value ->> ${sql.lit(index)}`);
+  const assignments = columns
+    .slice(1)
+    .map(column => sql`${column} = excluded.${column}`);
+  // An upsert, unlike a replace, keeps a photo's local `remoteId`. SQLite's grammar requires the WHERE clause.
+  await sql`
+    INSERT INTO ${sql.table(type)} (${sql.join(columns)})
+    SELECT ${sql.join(values)} FROM json_each(${JSON.stringify(
+    rows,
+  )}) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${sql.join(assignments)}
+  `.execute(transaction);
 }
 
 async function storeTombstones(
@@ -88,7 +85,7 @@ async function storeTombstones(
   }
   await withCommonColumns(transaction)
     .deleteFrom(type)
-    .where('id', 'in', listIds(records))
+    .where(matchIds(records))
     .execute();
   await transaction
     .replaceInto('tombstone')

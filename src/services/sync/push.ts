@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from '../../api/backupApi';
 import type { SyncRecord } from '../../api/syncRecord';
 import { withCommonColumns } from '../../database/recordStore';
@@ -12,7 +13,7 @@ import {
 import { getRecordKey } from './precedence';
 import {
   groupByType,
-  listIds,
+  matchIds,
   readLocalVersions,
   type RecordReference,
 } from './recordVersions';
@@ -24,22 +25,15 @@ const MAX_BATCH_LENGTH =
 async function listDirtyReferences(
   database: Database,
 ): Promise<RecordReference[]> {
-  const groups: RecordReference[][] = [];
-  for (const type of RECORD_TYPES) {
-    const rows = await withCommonColumns(database)
-      .selectFrom(type)
-      .select('id')
-      .where('dirty', '=', true)
-      .execute();
-    groups.push(rows.map(({ id }) => ({ type, id })));
-  }
-  const tombstones = await database
-    .selectFrom('tombstone')
-    .select(['type', 'id'])
-    .where('dirty', '=', true)
-    .execute();
-  // A record that was deleted between two of these queries is listed twice, and is sent twice.
-  return [...groups, tombstones].flat();
+  const liveSelections = RECORD_TYPES.map(
+    type =>
+      sql`SELECT ${type} AS type, id FROM ${sql.table(type)} WHERE dirty = 1`,
+  );
+  const { rows } = await sql<RecordReference>`
+    ${sql.join(liveSelections, sql` UNION ALL `)}
+    UNION ALL SELECT type, id FROM tombstone WHERE dirty = 1
+  `.execute(database);
+  return rows;
 }
 
 /** Leaves out any record that exceeds a request by itself, since the server would refuse the whole request. */
@@ -79,13 +73,13 @@ async function markAcknowledged(
     await withCommonColumns(transaction)
       .updateTable(type)
       .set({ dirty: false })
-      .where('id', 'in', listIds(group))
+      .where(matchIds(group))
       .execute();
     await transaction
       .updateTable('tombstone')
       .set({ dirty: false })
       .where('type', '=', type)
-      .where('id', 'in', listIds(group))
+      .where(matchIds(group))
       .execute();
   }
 }

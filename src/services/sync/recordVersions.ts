@@ -1,3 +1,4 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { RecordData, SyncRecord } from '../../api/syncRecord';
 import { withCommonColumns } from '../../database/recordStore';
 import type { Database, SyncColumns } from '../../database/schema';
@@ -96,6 +97,12 @@ export function listIds(references: RecordReference[]): string[] {
   return references.map(reference => reference.id);
 }
 
+/** Matches the ids of `references`. One JSON parameter is much cheaper to build and bind than one parameter per id. */
+export function matchIds(references: RecordReference[]): Expression<SqlBool> {
+  const ids = JSON.stringify(listIds(references));
+  return sql`id IN (SELECT value FROM json_each(${ids}))`;
+}
+
 function toLocalVersion(
   type: RecordType,
   row: { id: string } & SyncColumns,
@@ -121,13 +128,13 @@ export async function readLocalVersions(
     const liveRows = await withCommonColumns(transaction)
       .selectFrom(type)
       .selectAll()
-      .where('id', 'in', listIds(group))
+      .where(matchIds(group))
       .execute();
     const tombstones = await transaction
       .selectFrom('tombstone')
       .selectAll()
       .where('type', '=', type)
-      .where('id', 'in', listIds(group))
+      .where(matchIds(group))
       .execute();
     versions.push(
       ...liveRows.map(row => toLocalVersion(type, row, false)),

@@ -10,7 +10,7 @@ import {
   buildHenInput,
   createTestPhoto,
 } from '../../support/records';
-import { expectConverged, syncAll } from './journal';
+import { expectConverged, syncUntilSettled } from './journal';
 import { createSimulatedPhone, EMAIL } from './simulatedPhone';
 
 /** Gives each test of the file a new server and fake timers, and closes its phones afterwards. */
@@ -41,7 +41,7 @@ export function setUpSyncFixture(serverOptions = {}) {
     },
 
     async syncAndExpectConverged() {
-      await syncAll(phones);
+      await syncUntilSettled(fixture.getAccount(), phones);
       await expectConverged(fixture.getAccount(), phones);
     },
   };

@@ -1,5 +1,7 @@
 import { RECORD_TYPES } from '../../../src/domain/records';
 
+const MAX_ROUND_COUNT = 6;
+
 function sortByKey(records) {
   return records.sort((left, right) =>
     left.type + left.id < right.type + right.id ? -1 : 1,
@@ -45,13 +47,22 @@ export function readPhotoFiles({ files }) {
   );
 }
 
-/** Three rounds carry a change out, its consequences back, and those to every phone. */
-export async function syncAll(phones) {
-  for (let round = 0; round < 3; round++) {
+/** Syncs each phone in turn until a round leaves the account unchanged and no phone with records to send. */
+export async function syncUntilSettled(account, phones) {
+  const serialiseAccount = () =>
+    JSON.stringify([account.listRecords(), [...account.photos.keys()]]);
+  for (let round = 0; round < MAX_ROUND_COUNT; round++) {
+    const accountBefore = serialiseAccount();
+    let waitingCount = 0;
     for (const phone of phones) {
       await phone.sync();
+      waitingCount += (await phone.backup.countPending()).waitingRecordCount;
+    }
+    if (waitingCount === 0 && serialiseAccount() === accountBefore) {
+      return;
     }
   }
+  throw new Error(`Sync did not settle in ${MAX_ROUND_COUNT} rounds`);
 }
 
 /** Every phone holds exactly the account's records and photos, and has nothing left to send. */

@@ -16,7 +16,13 @@ import { CrashError } from './simulatedPhone';
 
 /** What the keeper did on all phones. The expected end state is derived from it. */
 export function createHistory() {
-  return { henIds: [], eggs: [], photos: [], deletedIds: new Set() };
+  return {
+    henIds: [],
+    eggs: [],
+    photos: [],
+    deletedIds: new Set(),
+    renameCount: 0,
+  };
 }
 
 /** Makes an edit of one row of `table`, or nothing if it is empty. Rows are in insertion order, since ids are random. */
@@ -44,8 +50,8 @@ const EDITS = {
   async addHen(phone, _, history) {
     history.henIds.push(await addHen(phone));
   },
-  renameHen: editRow('hen', (phone, { id, name }) =>
-    renameHen(phone, id, `Hen ${name.length} ${phone.files.contents.size}`),
+  renameHen: editRow('hen', (phone, { id }, history) =>
+    renameHen(phone, id, `Name ${++history.renameCount}`),
   ),
   addEgg: editRow('hen', async (phone, { id: henId }, history) => {
     history.eggs.push({ id: await addEggToday(phone, henId), henId });
@@ -154,7 +160,7 @@ export const stepArbitrary = fc.record({
     'downloadPhoto',
   ),
   /** Selects a row, a clock value or the operation at which the app crashes. */
-  choice: fc.nat(80),
+  choice: fc.noBias(fc.nat(60)),
 });
 
 export function runStep(step, phones, history) {

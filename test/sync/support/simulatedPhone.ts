@@ -29,6 +29,23 @@ function interceptMethods(target, methodNames, intercept) {
   return { ...target, ...Object.fromEntries(methods) };
 }
 
+let migratedFile;
+
+/** Copies a database that was migrated once, which is quicker than migrating each phone's. */
+async function createMigratedSqlite() {
+  const { Database } = await initSqlJs();
+  if (!migratedFile) {
+    const template = new Database();
+    await openDatabase(createSqlJsConnection(template));
+    migratedFile = template.export();
+    template.close();
+  }
+  const sqlite = new Database(migratedFile.slice());
+  // A crash is simulated above SQLite, so its journal need not be a file.
+  sqlite.run('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
+  return sqlite;
+}
+
 function createTokenStore() {
   let token = null;
   return {
@@ -50,7 +67,7 @@ export async function createSimulatedPhone(
   server,
   { hasLiveUpdates = false } = {},
 ) {
-  const sqlite = new (await initSqlJs()).Database();
+  const sqlite = await createMigratedSqlite();
   const connection = createSqlJsConnection(sqlite);
   const files = createMemoryPhotoFiles();
   const tokenStore = createTokenStore();
