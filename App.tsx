@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { ToastHost } from './src/components/popups/ToastHost';
+import { BackupProvider } from './src/context/BackupContext';
 import { PlatformContext } from './src/context/PlatformContext';
 import { createQueryClient } from './src/context/queryClient';
 import { ServicesProvider } from './src/context/ServicesContext';
@@ -26,13 +27,15 @@ export default function App({ platform }: AppProps) {
         <PlatformContext value={platform}>
           <QueryClientProvider client={queryClient}>
             <ServicesProvider>
-              <ErrorBoundary>
-                <TodayProvider>
-                  <WeightUnitProvider>
-                    <RootNavigator />
-                  </WeightUnitProvider>
-                </TodayProvider>
-              </ErrorBoundary>
+              <BackupProvider>
+                <ErrorBoundary>
+                  <TodayProvider>
+                    <WeightUnitProvider>
+                      <RootNavigator />
+                    </WeightUnitProvider>
+                  </TodayProvider>
+                </ErrorBoundary>
+              </BackupProvider>
             </ServicesProvider>
           </QueryClientProvider>
         </PlatformContext>

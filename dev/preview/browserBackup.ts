@@ -3,6 +3,7 @@ import { createHttpBackupApi } from '../../src/api/httpBackupApi';
 import type { AppPlatform } from '../../src/platform/appPlatform';
 import type { PhotoTransfer } from '../../src/platform/photoTransfer';
 import { readBlob } from './browserPhotos';
+import { withNetworkFailures } from './networkFailures';
 import {
   getPreviewSettings,
   subscribeToPreviewSettings,
@@ -40,10 +41,9 @@ export function createBrowserBackup(): Pick<
   'backupApi' | 'tokenStore' | 'networkStatus'
 > {
   return {
-    backupApi: createHttpBackupApi({
-      baseUrl: window.location.origin,
-      photoTransfer,
-    }),
+    backupApi: withNetworkFailures(
+      createHttpBackupApi({ baseUrl: window.location.origin, photoTransfer }),
+    ),
     tokenStore: {
       readToken: async () => (await get<string>(TOKEN_KEY)) ?? null,
       writeToken: token => set(TOKEN_KEY, token),
