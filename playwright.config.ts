@@ -39,6 +39,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: 'accessibility', testDir: 'e2e/scenes' },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', timeout: 900_000 },
     defineScreenshotProject('320', { width: 320, height: 568 }),
     defineScreenshotProject('390', PHONE),
     defineScreenshotProject('430', { width: 430, height: 932 }),

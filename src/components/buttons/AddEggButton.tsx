@@ -12,9 +12,6 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'longpress', label: 'Open the egg form' },
 ];
 
-/** Without an `onLongPress` handler, `Pressable` counts the end of a long press as a tap. */
-function suppressPress(): void {}
-
 interface AddEggButtonProps extends PropsWithChildren {
   hen: Hen;
   label: string;
@@ -45,8 +42,8 @@ export function AddEggButton({
           aria-label={label}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={openForm}
-          onPress={addEgg}
-          onLongPress={suppressPress}
+          // A long press has already opened the form when the finger lifts.
+          onPress={() => navigation.isFocused() && addEgg()}
           style={styles.button}
         >
           {children}

@@ -22,6 +22,7 @@ export function DarkModal({
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
+      aria-label={title}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
