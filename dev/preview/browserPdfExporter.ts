@@ -7,6 +7,10 @@ const FONT_URLS = import.meta.glob<string>('../../src/resources/fonts/*.ttf', {
   import: 'default',
 });
 
+function removeReportFrame(): void {
+  document.querySelector('iframe[title="Report"]')?.remove();
+}
+
 /** Hands the report's HTML to the browser's print dialog. */
 export const browserPdfExporter: PdfExporter = {
   readFontBase64: fontFamily =>
@@ -14,6 +18,7 @@ export const browserPdfExporter: PdfExporter = {
   createPdf: async ({ html }) =>
     URL.createObjectURL(new Blob([html], { type: 'text/html' })),
   async sharePdf(uri) {
+    removeReportFrame();
     const frame = Object.assign(document.createElement('iframe'), {
       src: uri,
       title: 'Report',
@@ -22,9 +27,5 @@ export const browserPdfExporter: PdfExporter = {
     frame.onload = () => frame.contentWindow!.print();
     document.body.append(frame);
   },
-  async removePdfs() {
-    document
-      .querySelectorAll('iframe[title="Report"]')
-      .forEach(frame => frame.remove());
-  },
+  removePdfs: async () => removeReportFrame(),
 };

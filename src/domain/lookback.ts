@@ -112,7 +112,7 @@ export function listCareFacts({ careCounts }: Lookback): Fact[] {
 }
 
 /** Words for a band that is clipped to a year: an end on the year's boundary may lie beyond it. */
-export function describeMoultInYear(band: MoultBand): string {
+function describeMoultInYear(band: MoultBand): string {
   const startsWithYear = band.start.endsWith('-01-01');
   const endsWithYear = band.end.endsWith('-12-31');
   const start = startsWithYear ? 'New Year' : formatShortDate(band.start);
@@ -122,4 +122,11 @@ export function describeMoultInYear(band: MoultBand): string {
   return `${start} to ${
     endsWithYear ? 'the year’s end' : formatShortDate(band.end)
   }`;
+}
+
+export function listMoultFacts({ moultBands }: Lookback): Fact[] {
+  return moultBands.map(band => ({
+    label: 'Moult',
+    value: describeMoultInYear(band),
+  }));
 }

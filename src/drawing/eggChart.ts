@@ -5,6 +5,7 @@ import { colors } from '../theme';
 import type { Shape } from './shapes';
 import {
   AXIS_HEIGHT,
+  buildEmptyLabel,
   buildLabel,
   buildMonthLabels,
   buildMoultBands,
@@ -34,6 +35,10 @@ export interface EggChart extends Chart {
   baseline: number;
 }
 
+export function hasRecordedMonth(months: EggMonth[]): boolean {
+  return months.some(({ count }) => count !== null);
+}
+
 export function buildEggChart(
   axis: TimeAxis,
   {
@@ -47,7 +52,7 @@ export function buildEggChart(
     MIN_SCALE_COUNT,
     ...[...months, ...comparisonMonths].map(({ count }) => count ?? 0),
   );
-  const hasComparison = comparisonMonths.some(({ count }) => count !== null);
+  const hasComparison = hasRecordedMonth(comparisonMonths);
 
   function getBarHeight(count: number): number {
     return Math.max(
@@ -123,6 +128,9 @@ export function buildEggChart(
     shapes: [
       ...buildMoultBands(axis, moultBands, 0, BASELINE),
       baselineRule,
+      ...(hasComparison || hasRecordedMonth(months)
+        ? []
+        : [buildEmptyLabel(axis, 'No eggs recorded', BASELINE)]),
       ...buildMonthLabels(axis, HEIGHT),
     ],
     barShapes,

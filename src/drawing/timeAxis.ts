@@ -38,6 +38,11 @@ export interface Chart {
   shapes: Shape[];
 }
 
+export interface LegendItem {
+  label: string;
+  color: keyof typeof colors;
+}
+
 export function createTimeAxis(range: DateRange, width: number): TimeAxis {
   const dayWidth = width / (countDaysBetween(range.start, range.end) + 1);
   const getSpan = ({ start, end }: DateRange): Span => ({
@@ -76,6 +81,15 @@ export function buildLabel(
     fontFamily: fonts.bold,
     fontSize: 11,
   };
+}
+
+/** Stands in the middle of a plot that has no data. */
+export function buildEmptyLabel(
+  axis: TimeAxis,
+  text: string,
+  plotHeight: number,
+): Shape {
+  return buildLabel(text, axis.width / 2, plotHeight / 2 + 4);
 }
 
 export function buildMonthLabels(axis: TimeAxis, chartHeight: number): Shape[] {

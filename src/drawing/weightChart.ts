@@ -6,6 +6,7 @@ import { colors } from '../theme';
 import type { Shape } from './shapes';
 import {
   AXIS_HEIGHT,
+  buildEmptyLabel,
   buildLabel,
   buildMonthLabels,
   buildMoultBands,
@@ -22,9 +23,10 @@ const MIN_SCALE_RATIO = 0.15;
 /** Above this count, markers would overlap and hide the line. */
 const MAX_MARKER_COUNT = 30;
 const MARKER_RADIUS = 3.2;
+const EMPTY_TEXT = 'No weights recorded';
 
 export interface WeightChartData {
-  /** At least one, oldest first, all on the axis. */
+  /** Oldest first, all on the axis. */
   weighings: Weighing[];
   unit: WeightUnit;
   moultBands: MoultBand[];
@@ -38,10 +40,12 @@ function findExtremes(weighings: Weighing[]): {
   return { lightestG: Math.min(...weights), heaviestG: Math.max(...weights) };
 }
 
-export function buildWeightChart(
+/** @param weighings At least one. */
+function buildWeightLine(
   axis: TimeAxis,
-  { weighings, unit, moultBands }: WeightChartData,
-): Chart {
+  weighings: Weighing[],
+  unit: WeightUnit,
+): Shape[] {
   const { lightestG, heaviestG } = findExtremes(weighings);
   const scaleG = Math.max(heaviestG - lightestG, heaviestG * MIN_SCALE_RATIO);
   const getY = (weightG: number): number =>
@@ -91,15 +95,26 @@ export function buildWeightChart(
     }),
   );
 
+  return [
+    ...buildGridLine(heaviestG, -8),
+    ...(lightestG < heaviestG ? buildGridLine(lightestG, 16) : []),
+    line,
+    ...markers,
+  ];
+}
+
+export function buildWeightChart(
+  axis: TimeAxis,
+  { weighings, unit, moultBands }: WeightChartData,
+): Chart {
   return {
     width: axis.width,
     height: HEIGHT,
     shapes: [
       ...buildMoultBands(axis, moultBands, 0, PLOT_HEIGHT),
-      ...buildGridLine(heaviestG, -8),
-      ...(lightestG < heaviestG ? buildGridLine(lightestG, 16) : []),
-      line,
-      ...markers,
+      ...(weighings.length > 0
+        ? buildWeightLine(axis, weighings, unit)
+        : [buildEmptyLabel(axis, EMPTY_TEXT, PLOT_HEIGHT)]),
       ...buildMonthLabels(axis, HEIGHT),
     ],
   };
@@ -112,6 +127,9 @@ export function describeWeightChart({
 }: WeightChartData): string {
   const describeWeighing = ({ date, weightG }: Weighing): string =>
     `${formatWeight(weightG, unit)} on ${formatFullDate(date)}`;
+  if (weighings.length === 0) {
+    return EMPTY_TEXT;
+  }
   if (weighings.length === 1) {
     return `Weight: ${describeWeighing(weighings[0])}`;
   }

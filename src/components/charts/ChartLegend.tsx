@@ -1,15 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import type { LegendItem } from '../../drawing/timeAxis';
 import { colors, spacing } from '../../theme';
-import { AppText, type ColorName } from '../common/AppText';
-
-export interface LegendItem {
-  label: string;
-  color: ColorName;
-}
+import { AppText } from '../common/AppText';
 
 export function ChartLegend({ items }: { items: LegendItem[] }) {
   return (
-    <View style={styles.legend}>
+    <View aria-hidden style={styles.legend}>
       {items.map(({ label, color }) => (
         <View key={label} style={styles.item}>
           <View style={[styles.swatch, { backgroundColor: colors[color] }]} />

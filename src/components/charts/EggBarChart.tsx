@@ -31,6 +31,10 @@ function describeMonth({ month, count }: EggMonth): string {
   }`;
 }
 
+function describeComparison(month?: EggMonth): string | undefined {
+  return month && month.count !== null ? describeMonth(month) : undefined;
+}
+
 /** One calendar year of monthly bars, as wide as a card's content. */
 export function EggBarChart({
   onSelectMonth,
@@ -66,6 +70,9 @@ export function EggBarChart({
           const targetProps = {
             'aria-label': describeMonth(data.months[index]),
             style: { width },
+            accessibilityHint: describeComparison(
+              data.comparisonMonths?.[index],
+            ),
           };
           return onSelectMonth && isMonthSelectable?.(month) ? (
             <Touchable
