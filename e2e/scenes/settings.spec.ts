@@ -86,6 +86,9 @@ test('delete all when signed in', async ({ app, capture }) => {
   await app.updateSettings({ networkFailure: 'offline' });
   await app.tap('Delete everything');
   await capture('delete-all-failed');
+  await app.updateSettings({ networkFailure: 'unauthorised' });
+  await app.tap('Try again');
+  await capture('delete-all-sign-in-again');
 });
 
 test('after signing out', async ({ app, capture }) => {

@@ -7,10 +7,8 @@ import { YardIllustration } from '../../components/illustrations/YardIllustratio
 import { SheetIntro } from '../../components/popups/SheetIntro';
 import { spacing } from '../../theme';
 
-const ILLUSTRATIONS = { backup: BackupIllustration, yard: YardIllustration };
-
 interface RestoreFrameProps extends PropsWithChildren {
-  illustration?: keyof typeof ILLUSTRATIONS;
+  illustration?: 'backup' | 'emptyBackup' | 'yard';
   title: string;
   message: string;
   /** The buttons of the bottom bar. */
@@ -25,12 +23,19 @@ export function RestoreFrame({
   children,
 }: RestoreFrameProps) {
   const { height, fontScale } = useWindowDimensions();
-  const Illustration = ILLUSTRATIONS[illustration];
+  const illustrationHeight = height / fontScale < 700 ? 96 : 190;
   return (
     <>
       {/* With no control inside, a keyboard can scroll the text only if it takes focus. */}
       <ScrollContent tabIndex={0} contentContainerStyle={styles.content}>
-        <Illustration height={height / fontScale < 700 ? 96 : 190} />
+        {illustration === 'yard' ? (
+          <YardIllustration height={illustrationHeight} />
+        ) : (
+          <BackupIllustration
+            height={illustrationHeight}
+            isEmpty={illustration === 'emptyBackup'}
+          />
+        )}
         <SheetIntro title={title} message={message} />
         {children}
       </ScrollContent>

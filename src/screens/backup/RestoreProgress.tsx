@@ -67,8 +67,8 @@ export function RestoreProgress({
       <Card>
         {progress.phase === 'records' ? (
           <FactRow
-            label="Records"
-            value={`${formatNumber(progress.recordCount)} so far`}
+            label="Records on this phone"
+            value={formatNumber(progress.recordCount)}
           />
         ) : (
           <FactRow

@@ -30,6 +30,7 @@ export function RestoreResult({
   if (henCount === 0 && entryCount === 0) {
     return (
       <RestoreFrame
+        illustration="emptyBackup"
         title="This backup is empty"
         message={`There are no hens or entries under ${email}. You may have backed up with another address.`}
         actions={
@@ -45,7 +46,7 @@ export function RestoreResult({
     <RestoreFrame
       illustration="yard"
       title="Restore finished"
-      message={`Merged with the backup for ${email}, this phone now holds:`}
+      message={`Your journal is merged with the backup for ${email}. This is what the phone now holds.`}
       actions={
         <Button
           label="See your flock"

@@ -27,7 +27,7 @@ export function AccountRow({ email }: { email: string }) {
         icon={UserRound}
         surface="moultSurface"
         title="Sign out"
-        subtitle={`Signed in as ${email}`}
+        subtitle={email}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

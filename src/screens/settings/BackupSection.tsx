@@ -8,6 +8,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
+import { Touchable } from '../../components/buttons/Touchable';
 import { ListRow } from '../../components/cards/ListRow';
 import { RowGroup } from '../../components/cards/RowGroup';
 import { AppText, type ColorName } from '../../components/common/AppText';
@@ -60,7 +61,6 @@ export function BackupSection() {
   const now = useCurrentTime(millisecondsInMinute);
   const { status, email, lastSyncAt } = state;
   const isOn = status !== 'off';
-  const waitingText = counts && describeWaiting(counts);
 
   function openSignIn(): void {
     navigation.navigate(Routes.SignIn, { purpose: 'backup' });
@@ -85,15 +85,17 @@ export function BackupSection() {
           onChange={() => toggleBackup().catch(showWriteError)}
         />
         {isOn && (
-          <ListRow
-            icon={RefreshCw}
-            surface="moultSurface"
-            title="Back up now"
-            subtitle={waitingText}
+          <Touchable
             onPress={status === 'signInRequired' ? openSignIn : syncNow}
-          />
+          >
+            <ListRow
+              icon={RefreshCw}
+              surface="moultSurface"
+              title="Back up now"
+              subtitle={counts && describeWaiting(counts)}
+            />
+          </Touchable>
         )}
-        {email !== null && <AccountRow email={email} />}
         <ListRow
           icon={CloudDownload}
           surface="moultSurface"
@@ -101,6 +103,7 @@ export function BackupSection() {
           subtitle={describeRestore(state.restore)}
           onPress={() => navigation.navigate(Routes.Restore)}
         />
+        {email !== null && <AccountRow email={email} />}
       </RowGroup>
       {status === 'signInRequired' && (
         <Notice message="Please sign in again to carry on backing up. Your changes are kept on this phone.">

@@ -5,7 +5,6 @@ import { Button } from '../../components/buttons/Button';
 import { IconTile } from '../../components/cards/IconTile';
 import { SheetIntro } from '../../components/popups/SheetIntro';
 import type { DeletionScope } from '../../hooks/useDeleteAllData';
-import { useSettings } from '../../hooks/useSettings';
 import { colors } from '../../theme';
 
 export type DeleteAllStep =
@@ -19,6 +18,8 @@ export type DeleteAllStep =
 
 interface DeleteAllPromptProps {
   step: DeleteAllStep;
+  /** The current or last account's address. */
+  email: string | null;
   /** null closes the sheet. */
   onStepChange(step: DeleteAllStep | null): void;
   onDelete(scope: DeletionScope): void;
@@ -37,12 +38,11 @@ const failureTile = (
 
 export function DeleteAllPrompt({
   step,
+  email,
   onStepChange,
   onDelete,
   onSignIn,
 }: DeleteAllPromptProps) {
-  // The address of the last account stays in the settings after signing out.
-  const email = useSettings().data?.email;
   const close = () => onStepChange(null);
   const cancelButton = (
     <Button label="Cancel" variant="quiet" onPress={close} />

@@ -11,6 +11,7 @@ import {
   useDeleteAllData,
   type DeletionScope,
 } from '../../hooks/useDeleteAllData';
+import { useLastAccountEmail } from '../../hooks/useSettings';
 import { DeleteAllPrompt, type DeleteAllStep } from './DeleteAllPrompt';
 
 function getFailureStep(error: unknown): DeleteAllStep {
@@ -24,6 +25,7 @@ export function DeleteAllRow() {
   const navigation = useNavigation();
   const deleteAllData = useDeleteAllData();
   const isSignedIn = useBackupState().email !== null;
+  const lastEmail = useLastAccountEmail();
   // Held outside the sheet, so that a failure reopens a sheet that was swiped away.
   const [step, setStep] = useState<DeleteAllStep | null>(null);
 
@@ -66,6 +68,7 @@ export function DeleteAllRow() {
         <Sheet onClose={() => setStep(null)}>
           <DeleteAllPrompt
             step={step}
+            email={lastEmail}
             onStepChange={setStep}
             onDelete={deleteData}
             onSignIn={openSignIn}
