@@ -16,10 +16,10 @@ const USER_INTERFACE = [
 const STORAGE = ['kysely', '**/database/**'];
 
 // Metro does not tree-shake, so a root import bundles the whole package.
-const ROOT_IMPORTS = ['date-fns', 'lucide-react-native'].map(name => ({
+const ROOT_IMPORTS = ['date-fns', 'lucide-react-native', 'zod'].map(name => ({
   name,
   allowTypeImports: true,
-  message: 'Import the single module.',
+  message: 'Import a single module, such as date-fns/format or zod/v3.',
 }));
 
 function restrictImports(files, group) {

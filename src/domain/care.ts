@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { CARE_TYPES } from './records';
 import { createTextSchema } from './text';
 
 export const careSchema = z.object({
   type: z.enum(CARE_TYPES),
-  date: z.iso.date(),
+  date: z.string().date(),
   item: createTextSchema('What she had'),
   amount: createTextSchema('The amount'),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { countDaysBetween, type LocalDate } from './dates';
 import { formatCount } from './numbers';
 import { CHORE_KINDS, type ChoreKind, type CoopLog } from './records';
@@ -14,6 +14,7 @@ export const DEFAULT_INTERVAL_DAYS: Record<ChoreKind, number> = {
 };
 
 export const intervalDaysSchema = z
+  .number({ message: INTERVAL_MESSAGE })
   .int(INTERVAL_MESSAGE)
   .min(1, INTERVAL_MESSAGE)
   .max(MAX_INTERVAL_DAYS, INTERVAL_MESSAGE);
@@ -29,7 +30,7 @@ export const intervalFormSchema = z.object({
 
 export const coopLogSchema = z.object({
   kind: z.enum(CHORE_KINDS),
-  date: z.iso.date(),
+  date: z.string().date(),
   note: createTextSchema('The note'),
 });
 

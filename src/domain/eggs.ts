@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { formatDayPhrase, type LocalDate } from './dates';
 import { formatCount, sumValues } from './numbers';
 import { EGG_FLAGS, type EggFlag, type EggRecord } from './records';
@@ -7,8 +7,8 @@ import { createTextSchema } from './text';
 export const DAILY_EGG_LIMIT = 3;
 
 export const eggSchema = z.object({
-  date: z.iso.date(),
-  count: z.int().min(1).max(DAILY_EGG_LIMIT),
+  date: z.string().date(),
+  count: z.number().int().min(1).max(DAILY_EGG_LIMIT),
   softShell: z.boolean(),
   doubleYolk: z.boolean(),
   abnormal: z.boolean(),

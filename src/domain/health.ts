@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { HEALTH_STATUSES } from './records';
 import { createTextSchema } from './text';
 
 export const healthSchema = z
   .object({
-    date: z.iso.date(),
+    date: z.string().date(),
     symptomCode: z.string().nullable(),
     text: createTextSchema('The description').transform(text => text ?? ''),
     status: z.enum(HEALTH_STATUSES),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { ARCHIVE_STATUSES, TEMPERAMENTS } from './records';
 import { cleanText, createTextSchema } from './text';
 
@@ -15,15 +15,15 @@ export const henSchema = z.object({
       `Her name can hold up to ${MAX_NAME_LENGTH} characters.`,
     ),
   breed: createTextSchema('The breed', MAX_BREED_LENGTH),
-  hatchDate: z.iso.date().nullable(),
+  hatchDate: z.string().date().nullable(),
   temperament: z.enum(TEMPERAMENTS).nullable(),
   temperamentNote: createTextSchema('Her temperament'),
   note: createTextSchema('The note'),
 });
 
 export const archiveSchema = z.object({
-  status: z.enum(ARCHIVE_STATUSES, 'Choose what happened.'),
-  date: z.iso.date(),
+  status: z.enum(ARCHIVE_STATUSES, { message: 'Choose what happened.' }),
+  date: z.string().date(),
 });
 
 export type HenInput = z.input<typeof henSchema>;

@@ -1,14 +1,14 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { COMB_COLOURS, CROP_STATES, MOULT_STAGES } from './records';
 import { createTextSchema } from './text';
 import { MAX_WEIGHT_G, MIN_WEIGHT_G } from './weight';
 
 export const observationSchema = z.object({
-  date: z.iso.date(),
-  at: z.iso.datetime({ precision: 3 }),
+  date: z.string().date(),
+  at: z.string().datetime({ precision: 3 }),
   combColour: z.enum(COMB_COLOURS).nullable(),
   combNote: createTextSchema('The comb description'),
-  weightG: z.int().min(MIN_WEIGHT_G).max(MAX_WEIGHT_G).nullable(),
+  weightG: z.number().int().min(MIN_WEIGHT_G).max(MAX_WEIGHT_G).nullable(),
   moultStage: z.enum(MOULT_STAGES).nullable(),
   cropState: z.enum(CROP_STATES).nullable(),
   note: createTextSchema('The note'),

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { toLocalDate } from './dates';
 import { observationSchema, type ObservationInput } from './observation';
 import type { WeightUnit } from './weight';

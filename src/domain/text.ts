@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { formatNumber } from './numbers';
 
 export const MAX_TEXT_LENGTH = 2000;

@@ -1,18 +1,19 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import {
   useForm,
   type Control,
   type DefaultValues,
   type FieldValues,
+  type FieldErrors,
   type Path,
+  type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { ZodType } from 'zod';
+import type { ZodType, ZodTypeDef } from 'zod/v3';
 import { describeWriteError, RuleError } from '../domain/ruleError';
 
 interface JournalFormOptions<Values extends FieldValues, Output> {
-  schema: ZodType<Output, Values>;
+  schema: ZodType<Output, ZodTypeDef, Values>;
   defaultValues: Values;
   /** Resolves to the record's id. A rejection is shown in the form, which keeps its contents. */
   save(values: Output): Promise<string>;
@@ -35,6 +36,25 @@ export type FormControl<Values extends FieldValues> = Control<
   FieldValues
 >;
 
+/** Shows each field's first issue. `@hookform/resolvers` would make Metro bundle react-hook-form twice. */
+function createResolver<Values extends FieldValues>(
+  schema: ZodType<FieldValues, ZodTypeDef, Values>,
+): Resolver<Values, unknown, FieldValues> {
+  return values => {
+    const result = schema.safeParse(values);
+    if (result.success) {
+      return { values: result.data, errors: {} };
+    }
+    const errors = result.error.issues
+      .reverse()
+      .map(({ path, code, message }) => [path[0], { type: code, message }]);
+    return {
+      values: {},
+      errors: Object.fromEntries(errors) as FieldErrors<Values>,
+    };
+  };
+}
+
 export function useJournalForm<
   Values extends FieldValues,
   Output extends FieldValues,
@@ -49,7 +69,7 @@ export function useJournalForm<
 > &
   FormSubmission {
   const form = useForm<Values, unknown, FieldValues>({
-    resolver: zodResolver(schema as ZodType<FieldValues, Values>),
+    resolver: createResolver(schema),
     defaultValues: defaultValues as DefaultValues<Values>,
   });
   const { errors, isDirty, isSubmitting } = form.formState;
