@@ -14,8 +14,10 @@ import { clipBands, type MoultBand } from '../domain/moult';
 import { colors, fonts } from '../theme';
 import type { Shape } from './shapes';
 
-/** Space under the plot for the month initials. */
+/** Space under the plot for the month labels. */
 export const AXIS_HEIGHT = 22;
+/** A narrower axis has room for initials only. */
+const MIN_WIDTH_FOR_MONTH_NAMES = 480;
 
 export interface Span {
   x: number;
@@ -93,8 +95,13 @@ export function buildEmptyLabel(
 }
 
 export function buildMonthLabels(axis: TimeAxis, chartHeight: number): Shape[] {
+  const letterCount = axis.width >= MIN_WIDTH_FOR_MONTH_NAMES ? 3 : 1;
   return axis.months.map(({ month, x, width }) =>
-    buildLabel(formatMonthName(month)[0], x + width / 2, chartHeight - 4),
+    buildLabel(
+      formatMonthName(month).slice(0, letterCount),
+      x + width / 2,
+      chartHeight - 4,
+    ),
   );
 }
 

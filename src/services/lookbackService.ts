@@ -1,5 +1,6 @@
 import type { Database } from '../database/schema';
 import { getYearRange, type DateRange, type LocalDate } from '../domain/dates';
+import type { EggYear } from '../domain/eggStatistics';
 import {
   chooseLookbackYears,
   type Lookback,
@@ -59,38 +60,57 @@ export async function getLookbackYears(
   return chooseLookbackYears(hen, entryRange, today);
 }
 
+/** Returns a function that reads her years. What consecutive years share is read once, so it must not outlive a write. */
+export async function createLookbackReader(
+  context: ServiceContext,
+  hen: Hen,
+  today: LocalDate,
+): Promise<(year: number) => Promise<Lookback>> {
+  const { database } = context;
+  const firstEggDate = await findFirstEggDate(context, hen.id);
+  const moultBands = await listMoultBands(context, hen.id);
+  const eggsByYear = new Map<number, EggYear>();
+
+  return async year => {
+    const range = getYearRange(year);
+    const eggs = await getEggYear(context, hen, year, today);
+    eggsByYear.set(year, eggs);
+    const observations = await listChartedObservations(database, hen.id, range);
+    const healthEntries = await listHealthEntries(context, hen.id, range);
+    const careCounts = await countCareEntries(database, hen.id, range);
+    const entryCounts = [
+      eggs.total,
+      observations.length,
+      healthEntries.length,
+      ...Object.values(careCounts),
+    ];
+    return {
+      year,
+      hasEntries: sumValues(entryCounts) > 0,
+      eggs,
+      previousYearEggs:
+        eggsByYear.get(year - 1) ??
+        (await getEggYear(context, hen, year - 1, today)),
+      firstEggDate,
+      weighings: observations.flatMap(({ date, weightG }) =>
+        weightG === null ? [] : [{ date, weightG }],
+      ),
+      moultBands: clipBands(moultBands, range),
+      combPhotos: observations.flatMap(({ date, photoId }) =>
+        photoId === null ? [] : [{ date, photoId }],
+      ),
+      healthEntries: healthEntries.reverse(),
+      careCounts,
+    };
+  };
+}
+
 export async function getLookback(
   context: ServiceContext,
   hen: Hen,
   year: number,
   today: LocalDate,
 ): Promise<Lookback> {
-  const { database } = context;
-  const range = getYearRange(year);
-  const eggs = await getEggYear(context, hen, year, today);
-  const observations = await listChartedObservations(database, hen.id, range);
-  const healthEntries = await listHealthEntries(context, hen.id, range);
-  const careCounts = await countCareEntries(database, hen.id, range);
-  const entryCounts = [
-    eggs.total,
-    observations.length,
-    healthEntries.length,
-    ...Object.values(careCounts),
-  ];
-  return {
-    year,
-    hasEntries: sumValues(entryCounts) > 0,
-    eggs,
-    previousYearEggs: await getEggYear(context, hen, year - 1, today),
-    firstEggDate: await findFirstEggDate(context, hen.id),
-    weighings: observations.flatMap(({ date, weightG }) =>
-      weightG === null ? [] : [{ date, weightG }],
-    ),
-    moultBands: clipBands(await listMoultBands(context, hen.id), range),
-    combPhotos: observations.flatMap(({ date, photoId }) =>
-      photoId === null ? [] : [{ date, photoId }],
-    ),
-    healthEntries: healthEntries.reverse(),
-    careCounts,
-  };
+  const readLookback = await createLookbackReader(context, hen, today);
+  return readLookback(year);
 }

@@ -14,6 +14,7 @@ import {
 import { describeEntry } from '../../domain/entryText';
 import { formatShortRange, type Lookback } from '../../domain/lookback';
 import { formatNumber } from '../../domain/numbers';
+import { hasFindings } from '../../domain/observation';
 import { EGG_FLAGS, type HealthEntry, type Hen } from '../../domain/records';
 import { formatWeight, type WeightUnit } from '../../domain/weight';
 import { html, type HtmlValue } from './html';
@@ -43,19 +44,25 @@ async function listObservationRows(
   const observations = await database
     .selectFrom('observation')
     .select(['date', 'weightG', 'combColour', 'moultStage', 'cropState'])
-    .select(['combNote', 'note'])
+    .select(['at', 'combNote', 'note'])
     .where(condition)
     .orderBy('date')
     .orderBy('at')
     .execute();
-  return observations.map(({ date, weightG, combNote, note, ...findings }) => [
-    formatShortDate(date),
-    weightG && formatWeight(weightG, unit),
-    findings.combColour && COMB_COLOUR_LABELS[findings.combColour],
-    findings.moultStage && MOULT_STAGE_LABELS[findings.moultStage],
-    findings.cropState && CROP_STATE_LABELS[findings.cropState],
-    [renderNote(combNote && `Comb: ${combNote}`), renderNote(note)],
-  ]);
+  return observations.map(observation => {
+    const { weightG, combColour, moultStage, cropState, combNote } =
+      observation;
+    return [
+      formatShortDate(observation.date),
+      weightG && formatWeight(weightG, unit),
+      combColour && COMB_COLOUR_LABELS[combColour],
+      moultStage && MOULT_STAGE_LABELS[moultStage],
+      cropState && CROP_STATE_LABELS[cropState],
+      hasFindings(observation)
+        ? [combNote && `Comb: ${combNote}`, observation.note].map(renderNote)
+        : 'Photo only',
+    ];
+  });
 }
 
 /** Only records with a flag or a note: the chart counts the rest. */

@@ -11,7 +11,7 @@ import {
 } from '../../domain/dates';
 import type { Fact, Lookback } from '../../domain/lookback';
 import type { Hen, HenProfile } from '../../domain/records';
-import { getLookback } from '../lookbackService';
+import { createLookbackReader } from '../lookbackService';
 import { buildEntryTables } from './entryTables';
 import { html, type Html } from './html';
 import { readPhotoDataUri } from './photos';
@@ -72,11 +72,11 @@ async function buildProfile(job: ReportJob, hen: HenProfile): Promise<Html> {
 async function buildCombPhotos(
   job: ReportJob,
   { combPhotos }: Lookback,
-  stepLabel: string,
+  subject: string,
 ): Promise<Html | null> {
   const figures: Html[] = [];
   for (const { photoId, date } of combPhotos) {
-    await job.startStep(stepLabel);
+    await job.startStep(subject);
     const dataUri = await readPhotoDataUri(job, photoId);
     const image = dataUri
       ? html`<img alt="" src="${dataUri}" />`
@@ -88,7 +88,7 @@ async function buildCombPhotos(
   return figures.length === 0
     ? null
     : html`<div class="photos">
-        <h3>Comb through the year</h3>
+        <h3>Comb through the year <small>${subject}</small></h3>
         ${figures}
       </div>`;
 }
@@ -99,16 +99,17 @@ export async function buildHenSection(
   { hen, years }: HenSelection,
 ): Promise<Html> {
   const profile = await buildProfile(job, hen);
+  const readLookback = await createLookbackReader(job, hen, job.today);
   const articles: Html[] = [];
   for (const year of years) {
-    const stepLabel = `${hen.name}, ${year}`;
-    await job.startStep(stepLabel);
-    const lookback = await getLookback(job, hen, year, job.today);
+    const subject = `${hen.name}, ${year}`;
+    await job.startStep(subject);
+    const lookback = await readLookback(year);
     if (lookback.hasEntries) {
       articles.push(html`<article>
         <h2>${hen.name} in ${year}</h2>
         ${renderYearOverview(job, hen, lookback)}
-        ${await buildCombPhotos(job, lookback, stepLabel)}
+        ${await buildCombPhotos(job, lookback, subject)}
         ${await buildEntryTables(job, hen, lookback)}
       </article>`);
     }

@@ -21,7 +21,7 @@ export type Html = Markup;
 export type HtmlValue = Html | string | number | false | null | HtmlValue[];
 
 function renderValue(value: HtmlValue): string {
-  if (value instanceof Markup) {
+  if (value instanceof Markup || typeof value === 'number') {
     return value.toString();
   }
   if (Array.isArray(value)) {

@@ -36,7 +36,8 @@ export async function buildStylesheet(pdfExporter: PdfExporter): Promise<Html> {
     }
     section + section, article + article { break-before: page; }
     figure, dl, tr, thead, .photos { break-inside: avoid; }
-    h2, h3, thead { break-after: avoid; }
+    h2, h3, thead, tbody tr:nth-child(-n + 2):not(:last-child) { break-after: avoid; }
+    tbody tr:last-child { break-before: avoid; }
 
     h1, h2, h3, b, dd, th { font-weight: normal; color: ${colors.heading}; }
     h1, h2 { font-family: '${fonts.title}', serif; line-height: 1.2; }
@@ -60,7 +61,7 @@ export async function buildStylesheet(pdfExporter: PdfExporter): Promise<Html> {
     header dl { margin: 4px 0; }
     .portrait { width: 112px; height: 112px; border-radius: 26px; object-fit: cover; }
 
-    .summary { margin-top: 12px; padding: 10px 14px; border-radius: 12px; font-size: 13px; background: ${colors.primarySurface}; }
+    .summary { margin-top: 12px; padding: 10px 14px; border-radius: 12px; font-size: 13px; text-wrap: pretty; background: ${colors.primarySurface}; }
     dl { display: flex; flex-wrap: wrap; margin-top: 10px; }
     dl div { margin: 0 28px 4px 0; }
     .counts dl { margin: 10px -3px 0; }
