@@ -77,6 +77,22 @@ test('backup status', async ({ app, capture }) => {
   await capture('settings-sign-in-again');
 });
 
+test('a record that the server refuses', async ({ app, page, capture }) => {
+  await turnBackupOn(app);
+  // The app's forms accept nothing that the server refuses, so the request is altered.
+  await page.route('**/sync/push', route =>
+    route.continue({
+      postData: route.request().postData().replace('"Marigold"', 'null'),
+    }),
+  );
+  await app.tap('Back');
+  await app.addFirstHen('Marigold');
+  await app.tap('Back');
+  await app.tap('Settings');
+  await app.getText('did not accept 1 record').waitFor();
+  await capture('settings-refused');
+});
+
 test('delete all when signed in', async ({ app, capture }) => {
   await turnBackupOn(app);
   await app.tap(/^Delete all data/);
@@ -89,6 +105,19 @@ test('delete all when signed in', async ({ app, capture }) => {
   await app.updateSettings({ networkFailure: 'unauthorised' });
   await app.tap('Try again');
   await capture('delete-all-sign-in-again');
+});
+
+test('delete all on a slow network', async ({ app, page, capture }) => {
+  await turnBackupOn(app);
+  await app.tap(/^Delete all data/);
+  await app.tap('Continue');
+  await page.route('**/account/data', () => {});
+  await app.tap('Delete everything');
+  // `capture` waits for two identical frames, which the spinner would prevent.
+  await page.addStyleTag({
+    content: '[role=progressbar] * { animation: none !important }',
+  });
+  await capture('delete-all-deleting');
 });
 
 test('after signing out', async ({ app, capture }) => {

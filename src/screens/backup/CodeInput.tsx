@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   },
   activeCell: { borderColor: colors.heading },
   // iOS sends no touches to a view whose opacity is 0.01 or less. The small font keeps a tap's caret at the end.
-  input: { opacity: 0.02, fontSize: 1 },
+  input: { opacity: 0.02, fontSize: 1, color: colors.card },
 });

@@ -63,7 +63,7 @@ export function CodeStep({
 
   return (
     <SignInFrame
-      title="Check your e-mail"
+      title="Check your inbox"
       message={`Enter the code sent to ${email}.`}
       submitLabel="Sign in"
       isBusy={request.isBusy}

@@ -6,6 +6,7 @@ import {
   useWindowDimensions,
 } from 'react-native';
 import { Button } from '../../components/buttons/Button';
+import { AppText } from '../../components/common/AppText';
 import { BottomBar } from '../../components/common/BottomBar';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -13,7 +14,7 @@ import { BackupIllustration } from '../../components/illustrations/BackupIllustr
 import { SheetIntro } from '../../components/popups/SheetIntro';
 import { spacing } from '../../theme';
 
-// The scrolling area's height, divided by the font scale, below which a part gives way to the field and its error.
+// The scrolling area's height, divided by the font scale, below which a part is omitted so that the field and its error stay visible.
 const MIN_HEIGHT_FOR_ILLUSTRATION = 480;
 const MIN_HEIGHT_FOR_INTRO = 270;
 
@@ -51,6 +52,11 @@ export function SignInFrame({
           )}
           {hasIntro && <SheetIntro title={title} message={message} />}
           {children}
+          {!hasIntro && (
+            <AppText color="textSecondary" isCentered>
+              {message}
+            </AppText>
+          )}
         </ScrollView>
         <BottomBar>
           <Button label={submitLabel} isBusy={isBusy} onPress={onSubmit} />

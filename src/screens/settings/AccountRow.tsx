@@ -28,6 +28,7 @@ export function AccountRow({ email }: { email: string }) {
         surface="moultSurface"
         title="Sign out"
         subtitle={email}
+        subtitleLineCount={1}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
