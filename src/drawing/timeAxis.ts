@@ -28,7 +28,7 @@ export interface Span {
 export interface TimeAxis {
   range: DateRange;
   width: number;
-  months: Array<Span & { month: YearMonth }>;
+  months: Array<Span & { month: YearMonth; label: string }>;
   /** The middle of the day. */
   getX(date: LocalDate): number;
   getSpan(range: DateRange): Span;
@@ -51,12 +51,17 @@ export function createTimeAxis(range: DateRange, width: number): TimeAxis {
     x: countDaysBetween(range.start, start) * dayWidth,
     width: (countDaysBetween(start, end) + 1) * dayWidth,
   });
+  const letterCount = width >= MIN_WIDTH_FOR_MONTH_NAMES ? 3 : 1;
   const months = eachMonthOfInterval({
     start: parseLocalDate(range.start),
     end: parseLocalDate(range.end),
   })
     .map(firstDay => getYearMonth(toLocalDate(firstDay)))
-    .map(month => ({ month, ...getSpan(getMonthRange(month)) }));
+    .map(month => ({
+      month,
+      label: formatMonthName(month).slice(0, letterCount),
+      ...getSpan(getMonthRange(month)),
+    }));
   return {
     range,
     width,
@@ -95,13 +100,8 @@ export function buildEmptyLabel(
 }
 
 export function buildMonthLabels(axis: TimeAxis, chartHeight: number): Shape[] {
-  const letterCount = axis.width >= MIN_WIDTH_FOR_MONTH_NAMES ? 3 : 1;
-  return axis.months.map(({ month, x, width }) =>
-    buildLabel(
-      formatMonthName(month).slice(0, letterCount),
-      x + width / 2,
-      chartHeight - 4,
-    ),
+  return axis.months.map(({ label, x, width }) =>
+    buildLabel(label, x + width / 2, chartHeight - 4),
   );
 }
 

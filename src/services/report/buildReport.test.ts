@@ -176,6 +176,13 @@ test('weights are printed in the keeper’s unit', async () => {
   expect((await buildYear(henId)).html).toContain('<td>5 lb 8 oz</td>');
 });
 
+test('an observation with only a photo says so in its row', async () => {
+  const henId = await addHen(context);
+  await addCombPhoto(henId);
+
+  expect((await buildYear(henId)).html).toContain('<td>Photo only</td>');
+});
+
 test('a photo that cannot be decoded becomes a placeholder', async () => {
   const henId = await addHen(context);
   await addCombPhoto(henId);

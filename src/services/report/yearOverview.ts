@@ -32,6 +32,16 @@ import { renderChart } from './svg';
 /** The width of an A4 page inside its margins, in CSS pixels. */
 const CHART_WIDTH = 698;
 
+/** Every hen's charts for a year share one axis. */
+const axesByYear = new Map<number, TimeAxis>();
+
+function getYearAxis(year: number): TimeAxis {
+  const axis =
+    axesByYear.get(year) ?? createTimeAxis(getYearRange(year), CHART_WIDTH);
+  axesByYear.set(year, axis);
+  return axis;
+}
+
 export function renderFacts(facts: Fact[]): Html {
   return html`<dl>
     ${facts.map(
@@ -86,7 +96,7 @@ export function renderYearOverview(
   hen: Hen,
   lookback: Lookback,
 ): Html {
-  const axis = createTimeAxis(getYearRange(lookback.year), CHART_WIDTH);
+  const axis = getYearAxis(lookback.year);
   const summary = describeYear({
     ...lookback,
     hen,
