@@ -54,6 +54,7 @@ export default defineConfig({
     },
     {
       command: `python3 dev/server/start.py --port ${SERVER_PORT} --smtp-port ${SMTP_PORT} --database hen_record_e2e_${SERVER_PORT} --mailbox ${MAILBOX_DIRECTORY}`,
+      env: { CODE_EMAIL_INTERVAL_SECONDS: '0' },
       url: `http://127.0.0.1:${SERVER_PORT}/health`,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
       stderr: 'ignore',

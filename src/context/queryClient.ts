@@ -16,7 +16,7 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Refetches mounted queries under `prefix` and drops the rest, so that no screen opens with outdated data. */
-export function refreshQueries(
+export async function refreshQueries(
   queryClient: QueryClient,
   prefix: typeof JOURNAL_KEY | typeof PHOTO_FILE_KEY,
 ): Promise<void> {
@@ -24,5 +24,7 @@ export function refreshQueries(
     queryKey: [prefix],
     predicate: query => query.getObserversCount() === 0,
   });
-  return queryClient.invalidateQueries({ queryKey: [prefix] });
+  // Invalidation reuses a first fetch that is in flight, which may have read the old data.
+  await queryClient.cancelQueries({ queryKey: [prefix] });
+  await queryClient.invalidateQueries({ queryKey: [prefix] });
 }

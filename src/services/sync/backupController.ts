@@ -1,5 +1,4 @@
 import type { NetworkStatus } from '../../platform/networkStatus';
-import { removeOrphanedPhotoFiles } from '../photoService';
 import {
   deleteRemoteData,
   disableBackup,
@@ -35,10 +34,7 @@ export type EnableResult = 'enabled' | 'signInRequired';
 
 /** No method uses `this`, so each can be passed as a callback. */
 export interface BackupController {
-  /**
-   * Loads the stored account and, if backup is on, starts a cycle without waiting for it.
-   * The first call also removes photo files that have no record, so make it before a form can open.
-   */
+  /** Loads the stored account and, if backup is on, starts a cycle without waiting for it. */
   start(): Promise<void>;
   stop(): Promise<void>;
   /** The controller starts in the foreground. */
@@ -87,7 +83,6 @@ export function createBackupController(
   const dataListeners = createListenerSet();
   let session: SyncSession | undefined;
   let unsubscribeFromNetwork: (() => void) | undefined;
-  let orphanRemoval: Promise<void> | undefined;
   let isStarted = false;
   let isForeground = true;
   let lastAccountChange: Promise<unknown> = Promise.resolve();
@@ -170,13 +165,7 @@ export function createBackupController(
       unsubscribeFromNetwork ??= dependencies.networkStatus.subscribe(
         handleConnectivityChange,
       );
-      return runAccountChange(() => {
-        // A file that cannot be removed now is removed at the next launch.
-        orphanRemoval ??= removeOrphanedPhotoFiles(dependencies).catch(
-          () => {},
-        );
-        return orphanRemoval;
-      });
+      return runAccountChange(async () => {});
     },
 
     async stop() {

@@ -3,6 +3,7 @@ import { createMemoryBackupApi } from '../../../dev/standIns/memoryBackupApi';
 import { createMemoryPhotoFiles } from '../../../dev/standIns/memoryPhotoFiles';
 import { createSqlJsConnection } from '../../../dev/standIns/sqlJsConnection';
 import { openDatabase } from '../../../src/database/openDatabase';
+import { removeOrphanedPhotoFiles } from '../../../src/services/photoService';
 import { createBackupController } from '../../../src/services/sync/backupController';
 import { createTestClock } from '../../support/createTestContext';
 
@@ -116,6 +117,7 @@ export async function createSimulatedPhone(
         NETWORK_METHODS,
       ),
     });
+    await removeOrphanedPhotoFiles(phone);
     await phone.backup.start();
   }
 
