@@ -46,7 +46,7 @@ export function simulateFontScale(fontScale: number): void {
   }
   new MutationObserver(() =>
     document
-      .querySelectorAll<HTMLElement>('[dir="auto"]')
+      .querySelectorAll<HTMLElement>('[dir="auto"], [dir="auto"] > span')
       .forEach(scaleElement),
   ).observe(document.body, { childList: true, subtree: true });
 }

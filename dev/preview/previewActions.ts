@@ -41,7 +41,7 @@ export function createPreviewActions(platform: AppPlatform): PreviewActions {
       await insertDemoFlock(await openServices(platform), {
         profiles: profiles.map(profile => ({
           ...profile,
-          name: (profile.name + nameSuffix).slice(0, 40),
+          name: (profile.name + nameSuffix).slice(0, 40).trim(),
         })),
         yearCount,
         createCombImage:

@@ -68,7 +68,7 @@ test('check 5: a sour crop shows the vet banner and the Flock badge', async ({
   await app.addFirstHen('Pepper');
   await app.tap('Health');
   await app.tap(/^Symptom/);
-  await app.tap('Sour crop', 'menuitem');
+  await app.tap('Sour crop');
 
   await app.tap('Save health entry');
 

@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures';
 
-const LONG_NAME_SUFFIX = ' Featherstonehaugh-Cholmondeley the Third';
+const LONG_NAME_SUFFIX = ' Henrietta von Cluckington the Third';
 
 test('fresh install', async ({ capture }) => {
   await capture('flock-empty');

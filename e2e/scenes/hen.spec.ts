@@ -8,7 +8,7 @@ test('hen form', async ({ app, capture }) => {
   await capture('hen-form-error');
   await app.tap('Show the built-in list');
   await capture('hen-form-breeds');
-  await app.tap('Australorp', 'menuitem');
+  await app.tap('Australorp');
   await app.tap('Close');
   await capture('form-leave');
 });

@@ -42,7 +42,7 @@ test('health', async ({ app, capture }) => {
   await capture('health-form');
   await app.tap(/^Symptom/);
   await capture('health-form-symptoms');
-  await app.tap('Laboured breathing', 'menuitem');
+  await app.tap('Laboured breathing');
   await capture('health-form-vet');
 });
 

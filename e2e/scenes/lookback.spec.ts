@@ -12,7 +12,7 @@ test('a full year', async ({ app, capture }) => {
   await app.scrollBy(-8000);
   await app.tap('Year: 2026');
   await capture('lookback-year-picker');
-  await app.tap('2024', 'menuitem');
+  await app.tap('2024');
   await capture('lookback-earlier-year');
 });
 

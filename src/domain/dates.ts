@@ -1,6 +1,4 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { getISODay } from 'date-fns/getISODay';
@@ -19,6 +17,9 @@ export interface DateRange {
   end: LocalDate;
 }
 
+/** `Date.parse` reads a `LocalDate` as midnight UTC, where every day has this length. */
+const DAY_MS = 86_400_000;
+
 export function toLocalDate(instant: Date): LocalDate {
   return lightFormat(instant, 'yyyy-MM-dd');
 }
@@ -29,7 +30,9 @@ export function parseLocalDate(date: LocalDate | YearMonth): Date {
 }
 
 export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
-  return toLocalDate(addDays(parseISO(date), dayCount));
+  return new Date(Date.parse(date) + dayCount * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
 }
 
 export function shiftMonth(month: YearMonth, monthCount: number): YearMonth {
@@ -37,7 +40,7 @@ export function shiftMonth(month: YearMonth, monthCount: number): YearMonth {
 }
 
 export function countDaysBetween(start: LocalDate, end: LocalDate): number {
-  return differenceInCalendarDays(parseISO(end), parseISO(start));
+  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
 
 export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {

@@ -17,3 +17,8 @@ export function formatCount(
 export function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
+
+/** Keeps each number on the same line as the word after it. */
+export function bindNumbersToUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}

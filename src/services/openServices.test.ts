@@ -6,7 +6,11 @@ let platform;
 
 beforeEach(async () => {
   const context = await createTestContext();
-  platform = { ...context, openSqlConnection: async () => context.connection, pdfExporter: { removePdfs: jest.fn() } };
+  platform = {
+    ...context,
+    openSqlConnection: async () => context.connection,
+    pdfExporter: { removePdfs: jest.fn() },
+  };
 });
 
 test('app start removes the photo files that have no record', async () => {

@@ -5,7 +5,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Routes } from '../../constants/routes';
 import { useToday } from '../../context/TodayContext';
-import { formatWeekday } from '../../domain/dates';
+import { formatDayAndMonth, formatWeekday } from '../../domain/dates';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { AppText } from './AppText';
@@ -24,13 +25,20 @@ export function TabScreenHeader({
 }: TabScreenHeaderProps) {
   const navigation = useNavigation();
   const today = useToday();
+  const isNarrow = useIsNarrowScreen();
+  const formatToday = isNarrow ? formatDayAndMonth : formatWeekday;
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
         <AppText variant="caption" isCompact>
-          {caption ?? formatWeekday(today, today)}
+          {caption ?? formatToday(today, today)}
         </AppText>
-        <AppText variant="display" role="heading" maxFontSizeMultiplier={1}>
+        <AppText
+          variant="display"
+          role="heading"
+          maxFontSizeMultiplier={1}
+          style={isNarrow && styles.narrowTitle}
+        >
           {title}
         </AppText>
       </View>
@@ -61,4 +69,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
+  narrowTitle: { fontSize: 25, lineHeight: 31 },
 });

@@ -49,12 +49,12 @@ export function SelectMenu({
         onChange={item => onChange(item.option)}
         renderRightIcon={() => null}
         renderItem={item => (
-          <View accessible role="menuitem" style={styles.option}>
+          <View accessible role="button" style={styles.option}>
             <AppText variant="strong">{item.option}</AppText>
           </View>
         )}
         flatListProps={{
-          role: 'menu',
+          role: 'group',
           'aria-label': label,
           initialNumToRender: 30,
         }}

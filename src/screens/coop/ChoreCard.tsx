@@ -14,7 +14,7 @@ import { Routes } from '../../constants/routes';
 import { useToday } from '../../context/TodayContext';
 import { formatInterval, type Chore } from '../../domain/chores';
 import { formatDayAndMonth } from '../../domain/dates';
-import { formatCount } from '../../domain/numbers';
+import { bindNumbersToUnits, formatCount } from '../../domain/numbers';
 import { useMarkChoreDone } from '../../hooks/useCoop';
 import { colors, radii, spacing } from '../../theme';
 import { CHORE_ICONS } from './choreIcons';
@@ -43,7 +43,9 @@ export function ChoreCard({ chore }: { chore: Chore }) {
             <AppText variant="heading">{label}</AppText>
             <AppText variant="caption">
               {lastLog
-                ? `Last done ${formatDayAndMonth(lastLog.date, today)}`
+                ? `Last done ${bindNumbersToUnits(
+                    formatDayAndMonth(lastLog.date, today),
+                  )}`
                 : 'Not yet recorded'}
             </AppText>
           </View>

@@ -9,7 +9,7 @@ import { formatCount } from '../../domain/numbers';
 import { useSetChoreInterval } from '../../hooks/useCoop';
 import { useJournalForm } from '../../hooks/useJournalForm';
 
-const PRESET_DAYS = [1, 7, 14, 30];
+const PRESET_DAYS = [1, 7, 14];
 
 interface IntervalSheetProps {
   chore: Chore;

@@ -14,7 +14,12 @@ import {
   shiftMonth,
   type LocalDate,
 } from '../../domain/dates';
-import { DAILY_EGG_LIMIT, findDayOverLimit, sumEggs } from '../../domain/eggs';
+import {
+  DAILY_EGG_LIMIT,
+  findDayOverLimit,
+  listEggFlags,
+  sumEggs,
+} from '../../domain/eggs';
 import { formatCount } from '../../domain/numbers';
 import type { EggRecord, Hen } from '../../domain/records';
 import { useEggRecords } from '../../hooks/useEggs';
@@ -80,8 +85,9 @@ export function EggCalendarCard({
         />
       )}
       <AppText variant="caption" isCentered>
-        Tap a day to {hen.status === 'active' && 'add or '}correct. A dot marks
-        an unusual egg.
+        Tap a day to {hen.status === 'active' && 'add or '}correct its eggs.
+        {records.some(record => listEggFlags(record).length > 0) &&
+          '\nA dot marks an unusual one.'}
       </AppText>
       {sheetDate !== null && (
         <EggDaySheet

@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/common/AppText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Flock, FlockHen } from '../../services/flockService';
 import { colors, radii, spacing } from '../../theme';
 
@@ -27,7 +28,7 @@ export function EggsTodayCard({
   flock: Flock;
 }) {
   const isMotionReduced = useReducedMotion();
-  const isNarrow = useWindowDimensions().width < 360;
+  const isNarrow = useIsNarrowScreen();
   const todayCount = dailyEggCounts[dailyEggCounts.length - 1];
   const layerCount = activeHens.filter(hen => hen.todayEggCount > 0).length;
   const layers = describeLayers(activeHens, layerCount);

@@ -7,10 +7,12 @@ import { ScrollContent } from '../../components/common/ScrollContent';
 import { YardIllustration } from '../../components/illustrations/YardIllustration';
 
 export function FlockInvitation({ onAddHen }: { onAddHen(): void }) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <ScrollContent contentContainerStyle={styles.content}>
-      <YardIllustration height={Math.min(250, Math.max(120, height - 450))} />
+      <YardIllustration
+        height={Math.min(250, Math.max(120, height - 450 * fontScale))}
+      />
       <AppText variant="title" role="heading" isCentered style={styles.title}>
         Every hen has a story
       </AppText>

@@ -13,7 +13,7 @@ import { Routes } from '../../constants/routes';
 import { useToday } from '../../context/TodayContext';
 import { formatHenAge } from '../../domain/age';
 import { DAILY_EGG_LIMIT } from '../../domain/eggs';
-import { formatCount } from '../../domain/numbers';
+import { bindNumbersToUnits, formatCount } from '../../domain/numbers';
 import type { FlockHen } from '../../services/flockService';
 import { colors, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../theme';
 
@@ -81,7 +81,7 @@ export const HenCard = memo(function HenCard({ hen }: { hen: FlockHen }) {
             hen.status === 'active' && styles.footerBesideButton,
           ]}
         >
-          <AppText variant="caption">{age}</AppText>
+          <AppText variant="caption">{bindNumbersToUnits(age)}</AppText>
           {hen.status === 'active' ? (
             <EggMarkers count={hen.todayEggCount} />
           ) : (

@@ -13,6 +13,7 @@ import { Routes } from '../../constants/routes';
 import { useToday } from '../../context/TodayContext';
 import { formatHenAge } from '../../domain/age';
 import { formatFullDate } from '../../domain/dates';
+import { bindNumbersToUnits } from '../../domain/numbers';
 import type { HenProfile } from '../../domain/records';
 import { useGuideLine } from '../../hooks/useGuide';
 import { spacing } from '../../theme';
@@ -38,7 +39,9 @@ export function HenSummary({ hen }: { hen: HenProfile }) {
             {hen.name}
           </AppText>
           <AppText variant="caption">
-            {[hen.breed, formatHenAge(hen, today)].filter(Boolean).join(' · ')}
+            {[hen.breed, bindNumbersToUnits(formatHenAge(hen, today))]
+              .filter(Boolean)
+              .join(' · ')}
           </AppText>
           <View style={styles.tags}>
             {hen.temperament !== null && (
