@@ -1,5 +1,4 @@
 import type { AppPlatform } from '../../src/platform/appPlatform';
-import { systemClock } from '../../src/platform/clock';
 import { createBrowserBackup } from './browserBackup';
 import { browserCamera } from './browserCamera';
 import { openBrowserDatabase } from './browserDatabase';
@@ -10,12 +9,14 @@ import {
   browserPhotoFiles,
   browserPhotoLibrary,
 } from './browserPhotos';
-import { updatePreviewSettings } from './previewSettings';
+import { getPreviewSettings, updatePreviewSettings } from './previewSettings';
 
 export function createPreviewPlatform(): AppPlatform {
   return {
     openSqlConnection: openBrowserDatabase,
-    clock: systemClock,
+    clock: {
+      now: () => new Date(Date.now() + getPreviewSettings().clockOffsetMs),
+    },
     photoFiles: browserPhotoFiles,
     imageResizer: browserImageResizer,
     camera: browserCamera,

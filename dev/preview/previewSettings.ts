@@ -8,6 +8,8 @@ export interface PreviewSettings {
   isLibraryDenied: boolean;
   isDatabaseUnavailable: boolean;
   networkFailure: BackupFailure | null;
+  /** Added to the time of the app's clock. */
+  clockOffsetMs: number;
   /** Applies after a reload. */
   fontScale: number;
 }
@@ -17,6 +19,7 @@ const DEFAULTS: PreviewSettings = {
   isLibraryDenied: false,
   isDatabaseUnavailable: false,
   networkFailure: null,
+  clockOffsetMs: 0,
   fontScale: 1,
 };
 

@@ -48,6 +48,7 @@ test('with backup off, a session makes no request and opens no socket', async ({
   page.on('request', request => requestUrls.push(request.url()));
   page.on('websocket', socket => requestUrls.push(socket.url()));
 
+  await app.installFakeTimers();
   await addFirstHenWithPhoto(app, 'Marigold');
   await app.tap('Egg +1');
   await app.tap('Back');
@@ -75,6 +76,7 @@ test('check 9: an entry made offline reaches the cloud on reconnect, and lastSyn
   page,
   request,
 }) => {
+  await app.installFakeTimers();
   await app.addFirstHen('Marigold');
   await app.tap('Back');
   const verifyResponse = page.waitForResponse('**/auth/verify');

@@ -38,6 +38,7 @@ test('settings with backup off', async ({ app, capture }) => {
 });
 
 test('sign-in', async ({ app, page, capture }) => {
+  await app.installFakeTimers();
   await app.tap('Settings');
   await app.tap('Cloud backup', 'switch');
   await capture('sign-in-email');

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 export const TODAY = '2026-12-30';
 
+const CLOCK_OFFSET_MS = Date.parse(`${TODAY}T09:41:00Z`) - Date.now();
+
 /** Drives the preview by role and accessible name. */
 export class AppPage {
   constructor(page) {
@@ -9,9 +11,8 @@ export class AppPage {
   }
 
   async launch(settings = {}) {
-    await this.page.clock.setSystemTime(`${TODAY}T09:41:00Z`);
     await this.page.goto('/');
-    await this.updateSettings(settings);
+    await this.updateSettings({ clockOffsetMs: CLOCK_OFFSET_MS, ...settings });
     await this.restart();
   }
 
@@ -20,6 +21,12 @@ export class AppPage {
     await expect(
       this.page.getByRole('heading', { name: 'Your flock' }),
     ).toBeVisible();
+  }
+
+  /** Restarts the app with timers that `page.clock.fastForward` controls. */
+  async installFakeTimers() {
+    await this.page.clock.install();
+    await this.restart();
   }
 
   updateSettings(changes) {

@@ -9,6 +9,7 @@ import {
   buildLabel,
   buildMonthLabels,
   buildMoultBands,
+  listMonthSpans,
   type Chart,
   type TimeAxis,
 } from './timeAxis';
@@ -79,10 +80,10 @@ export function buildEggChart(
     };
   }
 
-  const barShapes = axis.months.flatMap(({ x, width }, index) => {
+  const barShapes = listMonthSpans(axis).flatMap(({ x, width }, index) => {
     const { month, count } = months[index];
     const comparisonCount = comparisonMonths[index]?.count ?? null;
-    const slotWidth = axis.width / axis.months.length;
+    const slotWidth = axis.width / months.length;
     const centreX = x + width / 2 + (hasComparison ? slotWidth * 0.11 : 0);
     const shapes: Shape[] = [];
     if (comparisonCount !== null) {

@@ -28,7 +28,6 @@ export interface Span {
 export interface TimeAxis {
   range: DateRange;
   width: number;
-  months: Array<Span & { month: YearMonth; label: string }>;
   /** The middle of the day. */
   getX(date: LocalDate): number;
   getSpan(range: DateRange): Span;
@@ -51,24 +50,23 @@ export function createTimeAxis(range: DateRange, width: number): TimeAxis {
     x: countDaysBetween(range.start, start) * dayWidth,
     width: (countDaysBetween(start, end) + 1) * dayWidth,
   });
-  const letterCount = width >= MIN_WIDTH_FOR_MONTH_NAMES ? 3 : 1;
-  const months = eachMonthOfInterval({
-    start: parseLocalDate(range.start),
-    end: parseLocalDate(range.end),
-  })
-    .map(firstDay => getYearMonth(toLocalDate(firstDay)))
-    .map(month => ({
-      month,
-      label: formatMonthName(month).slice(0, letterCount),
-      ...getSpan(getMonthRange(month)),
-    }));
   return {
     range,
     width,
-    months,
     getSpan,
     getX: date => (countDaysBetween(range.start, date) + 0.5) * dayWidth,
   };
+}
+
+export function listMonthSpans(
+  axis: TimeAxis,
+): Array<Span & { month: YearMonth }> {
+  return eachMonthOfInterval({
+    start: parseLocalDate(axis.range.start),
+    end: parseLocalDate(axis.range.end),
+  })
+    .map(firstDay => getYearMonth(toLocalDate(firstDay)))
+    .map(month => ({ month, ...axis.getSpan(getMonthRange(month)) }));
 }
 
 export function buildLabel(
@@ -100,8 +98,13 @@ export function buildEmptyLabel(
 }
 
 export function buildMonthLabels(axis: TimeAxis, chartHeight: number): Shape[] {
-  return axis.months.map(({ label, x, width }) =>
-    buildLabel(label, x + width / 2, chartHeight - 4),
+  const letterCount = axis.width >= MIN_WIDTH_FOR_MONTH_NAMES ? 3 : 1;
+  return listMonthSpans(axis).map(({ month, x, width }) =>
+    buildLabel(
+      formatMonthName(month).slice(0, letterCount),
+      x + width / 2,
+      chartHeight - 4,
+    ),
   );
 }
 

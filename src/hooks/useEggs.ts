@@ -1,34 +1,19 @@
 import { showToast, showWriteError } from '../components/popups/toast';
 import { useToday } from '../context/TodayContext';
-import { getMonthRange, type LocalDate, type YearMonth } from '../domain/dates';
+import type { LocalDate, YearMonth } from '../domain/dates';
 import type { Hen } from '../domain/records';
 import {
   addEggToday,
   countEggsOnDay,
-  getEggTotals,
-  getEggYear,
-  listEggRecords,
+  getEggOverview,
   saveEggRecord,
 } from '../services/eggService';
 import { useDeleteRecord } from './useDeleteRecord';
 import { useJournalQuery } from './useJournalQuery';
 import { useJournalWrite } from './useJournalWrite';
 
-export function useEggTotals(henId: string) {
-  return useJournalQuery('eggTotals', getEggTotals, henId, useToday());
-}
-
-export function useEggYear(hen: Hen, year: number) {
-  return useJournalQuery('eggYear', getEggYear, hen, year, useToday());
-}
-
-export function useEggRecords(henId: string, month: YearMonth) {
-  return useJournalQuery(
-    'eggRecords',
-    listEggRecords,
-    henId,
-    getMonthRange(month),
-  );
+export function useEggOverview(hen: Hen, month: YearMonth) {
+  return useJournalQuery('eggOverview', getEggOverview, hen, month, useToday());
 }
 
 export function useEggCountOnDay(henId: string, date: LocalDate) {

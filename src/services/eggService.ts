@@ -2,11 +2,13 @@ import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 import {
   getLastSevenDays,
+  getMonthRange,
   getYear,
   getYearRange,
   toLocalDate,
   type DateRange,
   type LocalDate,
+  type YearMonth,
 } from '../domain/dates';
 import {
   createSingleEggInput,
@@ -18,6 +20,7 @@ import {
   summariseEggYear,
   type EggDay,
   type EggFlagCounts,
+  type EggMonth,
   type EggYear,
 } from '../domain/eggStatistics';
 import { EGG_FLAGS, type EggRecord, type Hen } from '../domain/records';
@@ -173,4 +176,27 @@ export function listEggRecords(
     .orderBy('date', 'desc')
     .orderBy('updatedAt', 'desc')
     .execute();
+}
+
+export interface EggOverview {
+  month: YearMonth;
+  totals: EggTotals;
+  /** The months of the year that `month` is in. */
+  months: EggMonth[];
+  /** The records of `month`. */
+  records: EggRecord[];
+}
+
+export async function getEggOverview(
+  context: ServiceContext,
+  hen: Hen,
+  month: YearMonth,
+  today: LocalDate,
+): Promise<EggOverview> {
+  return {
+    month,
+    totals: await getEggTotals(context, hen.id, today),
+    months: (await getEggYear(context, hen, getYear(month), today)).months,
+    records: await listEggRecords(context, hen.id, getMonthRange(month)),
+  };
 }

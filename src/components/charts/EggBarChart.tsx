@@ -14,7 +14,7 @@ import {
 import type { EggMonth } from '../../domain/eggStatistics';
 import { formatCount } from '../../domain/numbers';
 import { buildEggChart, type EggChartData } from '../../drawing/eggChart';
-import { createTimeAxis } from '../../drawing/timeAxis';
+import { createTimeAxis, listMonthSpans } from '../../drawing/timeAxis';
 import { Touchable } from '../buttons/Touchable';
 import { useCardContentWidth } from '../cards/Card';
 import { ChartSvg } from './ChartSvg';
@@ -66,7 +66,7 @@ export function EggBarChart({
         />
       </Animated.View>
       <View style={[StyleSheet.absoluteFill, styles.targets]}>
-        {axis.months.map(({ month, width }, index) => {
+        {listMonthSpans(axis).map(({ month, width }, index) => {
           const targetProps = {
             'aria-label': describeMonth(data.months[index]),
             style: { width },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 const WIDTH_RATIO = 0.82;
@@ -9,7 +10,7 @@ interface EggShapeProps {
   outlineColor?: string;
 }
 
-export function EggShape({
+export const EggShape = memo(function EggShape({
   size = 20,
   color = 'none',
   outlineColor,
@@ -29,4 +30,4 @@ export function EggShape({
       />
     </Svg>
   );
-}
+});

@@ -1,4 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
+import { memo } from 'react';
 import { Card } from '../../components/cards/Card';
 import { CombPhotoStrip } from '../../components/cards/CombPhotoStrip';
 import { ChartLegend } from '../../components/charts/ChartLegend';
@@ -63,7 +64,7 @@ function BodyCards({ summary }: { summary: BodySummary }) {
   );
 }
 
-export function BodyOverview({ hen }: { hen: Hen }) {
+export const BodyOverview = memo(function BodyOverview({ hen }: { hen: Hen }) {
   const emptyMessage =
     hen.status === 'active'
       ? 'Tap Observation to note her comb, weight or moult. Over the seasons her pattern will show here.'
@@ -84,4 +85,4 @@ export function BodyOverview({ hen }: { hen: Hen }) {
       }
     </TabOverview>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ListRow } from '../../components/cards/ListRow';
 import { RowGroup } from '../../components/cards/RowGroup';
@@ -12,7 +13,7 @@ import { useCareSummaries } from '../../hooks/useCare';
 import { TabOverview } from '../hen/TabOverview';
 import { CARE_ICONS } from './careIcons';
 
-export function CareOverview({ hen }: { hen: Hen }) {
+export const CareOverview = memo(function CareOverview({ hen }: { hen: Hen }) {
   const navigation = useNavigation();
   const today = useToday();
   const isActive = hen.status === 'active';
@@ -58,4 +59,4 @@ export function CareOverview({ hen }: { hen: Hen }) {
       )}
     </TabOverview>
   );
-}
+});

@@ -14,7 +14,7 @@ interface CalendarDayProps {
   hasFlag: boolean;
   isToday: boolean;
   disabled: boolean;
-  onPress(date: LocalDate): void;
+  onPress(date: LocalDate, eggCount: number): void;
 }
 
 export const CalendarDay = memo(function CalendarDay({
@@ -38,7 +38,7 @@ export const CalendarDay = memo(function CalendarDay({
     <Touchable
       aria-label={`${formatFullDate(date)}: ${description}`}
       disabled={disabled}
-      onPress={() => onPress(date)}
+      onPress={() => onPress(date, eggCount)}
       style={styles.cell}
     >
       {(eggCount > 0 || isToday) && (

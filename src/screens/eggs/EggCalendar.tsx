@@ -17,7 +17,7 @@ interface EggCalendarProps {
   hen: Hen;
   month: YearMonth;
   records: EggRecord[];
-  onPressDay(date: LocalDate): void;
+  onPressDay(date: LocalDate, eggCount: number): void;
 }
 
 export function EggCalendar({

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Stepper } from '../../components/buttons/Stepper';
 import { Card } from '../../components/cards/Card';
 import { AppText } from '../../components/common/AppText';
 import { Notice } from '../../components/common/Notice';
-import { QueryView } from '../../components/loading/QueryView';
-import { Shimmer } from '../../components/loading/Shimmer';
 import { Routes } from '../../constants/routes';
 import { useToday } from '../../context/TodayContext';
 import {
@@ -22,34 +20,30 @@ import {
 } from '../../domain/eggs';
 import { formatCount } from '../../domain/numbers';
 import type { EggRecord, Hen } from '../../domain/records';
-import { useEggRecords } from '../../hooks/useEggs';
 import { EggCalendar } from './EggCalendar';
 import { EggDaySheet } from './EggDaySheet';
 import type { MonthSelection } from './monthSelection';
 
 export function EggCalendarCard({
   hen,
+  records,
   month,
   firstMonth,
   lastMonth,
   onSelectMonth,
-}: MonthSelection & { hen: Hen }) {
+}: MonthSelection & { hen: Hen; records: EggRecord[] }) {
   const navigation = useNavigation();
   const today = useToday();
-  const query = useEggRecords(hen.id, month);
-  const records = query.data ?? [];
   const dayOverLimit = findDayOverLimit(records);
   const [sheetDate, setSheetDate] = useState<LocalDate | null>(null);
-  const listDayRecords = (date: LocalDate): EggRecord[] =>
-    records.filter(record => record.date === date);
 
-  function openDay(date: LocalDate): void {
-    if (listDayRecords(date).length === 0) {
-      navigation.navigate(Routes.EggForm, { hen, date });
-    } else {
-      setSheetDate(date);
-    }
-  }
+  const openDay = useCallback(
+    (date: LocalDate, eggCount: number) =>
+      eggCount === 0
+        ? navigation.navigate(Routes.EggForm, { hen, date })
+        : setSheetDate(date),
+    [navigation, hen],
+  );
 
   return (
     <Card
@@ -66,16 +60,12 @@ export function EggCalendarCard({
         />
       }
     >
-      <QueryView query={query} placeholder={<Shimmer heights={[258]} />}>
-        {() => (
-          <EggCalendar
-            hen={hen}
-            month={month}
-            records={records}
-            onPressDay={openDay}
-          />
-        )}
-      </QueryView>
+      <EggCalendar
+        hen={hen}
+        month={month}
+        records={records}
+        onPressDay={openDay}
+      />
       {dayOverLimit !== null && (
         <Notice
           message={`${formatDayAndMonth(
@@ -93,7 +83,7 @@ export function EggCalendarCard({
         <EggDaySheet
           hen={hen}
           date={sheetDate}
-          records={listDayRecords(sheetDate)}
+          records={records.filter(record => record.date === sheetDate)}
           onClose={() => setSheetDate(null)}
         />
       )}

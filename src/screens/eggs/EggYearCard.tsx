@@ -1,19 +1,16 @@
 import { Stepper } from '../../components/buttons/Stepper';
 import { Card } from '../../components/cards/Card';
 import { EggBarChart } from '../../components/charts/EggBarChart';
-import { QueryView } from '../../components/loading/QueryView';
-import { Shimmer } from '../../components/loading/Shimmer';
 import { getYear, shiftMonth } from '../../domain/dates';
-import type { Hen } from '../../domain/records';
-import { useEggYear } from '../../hooks/useEggs';
+import type { EggMonth } from '../../domain/eggStatistics';
 import { clampMonth, type MonthSelection } from './monthSelection';
 
 export function EggYearCard({
-  hen,
+  months,
   month,
   onSelectMonth,
   ...browsable
-}: MonthSelection & { hen: Hen }) {
+}: MonthSelection & { months: EggMonth[] }) {
   const year = getYear(month);
   return (
     <Card
@@ -30,21 +27,14 @@ export function EggYearCard({
         />
       }
     >
-      <QueryView
-        query={useEggYear(hen, year)}
-        placeholder={<Shimmer heights={[146]} />}
-      >
-        {({ months }) => (
-          <EggBarChart
-            months={months}
-            highlightedMonth={month}
-            isMonthSelectable={candidate =>
-              clampMonth(candidate, browsable) === candidate
-            }
-            onSelectMonth={onSelectMonth}
-          />
-        )}
-      </QueryView>
+      <EggBarChart
+        months={months}
+        highlightedMonth={month}
+        isMonthSelectable={candidate =>
+          clampMonth(candidate, browsable) === candidate
+        }
+        onSelectMonth={onSelectMonth}
+      />
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { StatTiles } from '../../components/cards/StatTiles';
 import { Routes } from '../../constants/routes';
@@ -7,7 +8,7 @@ import { useToday } from '../../context/TodayContext';
 import type { YearMonth } from '../../domain/dates';
 import { formatNumber } from '../../domain/numbers';
 import type { Hen } from '../../domain/records';
-import { useEggTotals } from '../../hooks/useEggs';
+import { useEggOverview } from '../../hooks/useEggs';
 import { TabOverview } from '../hen/TabOverview';
 import { EggCalendarCard } from './EggCalendarCard';
 import { EggHistoryCard } from './EggHistoryCard';
@@ -20,14 +21,18 @@ interface EggsOverviewProps {
   onSelectMonth(month: YearMonth): void;
 }
 
-export function EggsOverview({ hen, month, onSelectMonth }: EggsOverviewProps) {
+export const EggsOverview = memo(function EggsOverview({
+  hen,
+  month,
+  onSelectMonth,
+}: EggsOverviewProps) {
   const navigation = useNavigation();
   const today = useToday();
   return (
-    <TabOverview query={useEggTotals(hen.id)}>
-      {totals => {
+    <TabOverview query={useEggOverview(hen, month)}>
+      {({ month: loadedMonth, totals, months, records }) => {
         const selection = {
-          month,
+          month: loadedMonth,
           onSelectMonth,
           ...getBrowsableMonths(hen, totals, today),
         };
@@ -51,9 +56,9 @@ export function EggsOverview({ hen, month, onSelectMonth }: EggsOverviewProps) {
               ]}
             />
             {totals.lifetimeCount > 0 && (
-              <EggYearCard hen={hen} {...selection} />
+              <EggYearCard months={months} {...selection} />
             )}
-            <EggCalendarCard hen={hen} {...selection} />
+            <EggCalendarCard hen={hen} records={records} {...selection} />
             {hen.status === 'active' && (
               <Button
                 label="Add eggs with details"
@@ -68,4 +73,4 @@ export function EggsOverview({ hen, month, onSelectMonth }: EggsOverviewProps) {
       }}
     </TabOverview>
   );
-}
+});

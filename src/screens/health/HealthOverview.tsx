@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons/Button';
 import { ListRow } from '../../components/cards/ListRow';
@@ -73,13 +74,17 @@ function OpenEntries({
   );
 }
 
-export function HealthOverview({ hen }: { hen: Hen }) {
+export const HealthOverview = memo(function HealthOverview({
+  hen,
+}: {
+  hen: Hen;
+}) {
   return (
     <TabOverview query={useHealthSummary(hen.id)}>
       {summary => <OpenEntries hen={hen} summary={summary} />}
     </TabOverview>
   );
-}
+});
 
 const styles = StyleSheet.create({
   resolve: { marginBottom: spacing.gap },

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowSegment, type RowPosition } from '../../components/cards/RowGroup';
@@ -7,6 +8,14 @@ import { EntryRow, type EntryRowProps } from './EntryRow';
 
 interface EntryListRowProps extends EntryRowProps, RowPosition {
   heading?: string;
+}
+
+/** A new entry shifts the list, so the query cache gives every later entry a new identity. */
+function arePropsEqual(
+  previous: EntryListRowProps,
+  next: EntryListRowProps,
+): boolean {
+  return replaceEqualDeep(previous, next) === previous;
 }
 
 export const EntryListRow = memo(function EntryListRow({
@@ -23,7 +32,8 @@ export const EntryListRow = memo(function EntryListRow({
       </RowSegment>
     </View>
   );
-});
+},
+arePropsEqual);
 
 const styles = StyleSheet.create({
   item: { gap: spacing.sm, paddingHorizontal: spacing.screen },

@@ -128,7 +128,7 @@ export function HenJournal({ hen, onNameHiddenChange }: HenJournalProps) {
       stickyHeaderIndices={STICKY_TABS}
       // Clipping detaches sticky rows on Android.
       removeClippedSubviews={false}
-      initialNumToRender={tab === 'timeline' ? 8 : 3}
+      initialNumToRender={tab === 'timeline' ? 7 : 2}
       windowSize={7}
       onScroll={trackScroll}
       scrollEventThrottle={32}

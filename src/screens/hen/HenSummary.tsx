@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { HenPortrait } from '../../components/common/HenPortrait';
@@ -22,7 +23,11 @@ import { GuideRemark } from './GuideRemark';
 const LONG_NAME_LENGTH = 14;
 
 /** The part of Hen Detail that scrolls away: her profile and the guide's line. */
-export function HenSummary({ hen }: { hen: HenProfile }) {
+export const HenSummary = memo(function HenSummary({
+  hen,
+}: {
+  hen: HenProfile;
+}) {
   const today = useToday();
   const notes = [hen.temperamentNote, hen.note].filter(Boolean).join('\n');
   const navigation = useNavigation();
@@ -79,7 +84,7 @@ export function HenSummary({ hen }: { hen: HenProfile }) {
       </QueryView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: {

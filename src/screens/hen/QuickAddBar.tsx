@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Wheat from 'lucide-react-native/icons/wheat';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { AddEggButton } from '../../components/buttons/AddEggButton';
 import { Touchable } from '../../components/buttons/Touchable';
@@ -18,7 +19,7 @@ const FORM_ACTIONS = [
   { label: 'Care', Icon: Wheat, route: Routes.CareForm },
 ];
 
-export function QuickAddBar({ hen }: { hen: Hen }) {
+export const QuickAddBar = memo(function QuickAddBar({ hen }: { hen: Hen }) {
   const navigation = useNavigation();
   return (
     <BottomBar style={styles.bar}>
@@ -42,7 +43,7 @@ export function QuickAddBar({ hen }: { hen: Hen }) {
       ))}
     </BottomBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: spacing.xs, paddingRight: spacing.sm },
