@@ -3,11 +3,15 @@
 import ctypes
 import platform
 
-from hen_record.limits import ACTIVE_REQUESTS_PER_PROCESS, SOCKETS_PER_PROCESS
+from hen_record.limits import (
+    ACTIVE_REQUESTS_PER_PROCESS,
+    EMAIL_REQUESTS_PER_PROCESS,
+    SOCKETS_PER_PROCESS,
+)
 
 wsgi_app = "hen_record:create_app()"
 worker_class = "gthread"
-threads = SOCKETS_PER_PROCESS + ACTIVE_REQUESTS_PER_PROCESS
+threads = SOCKETS_PER_PROCESS + ACTIVE_REQUESTS_PER_PROCESS + EMAIL_REQUESTS_PER_PROCESS
 # A stopping worker waits this long for open sockets. The app's request timeout is also 15 s.
 graceful_timeout = 15
 control_socket_disable = True

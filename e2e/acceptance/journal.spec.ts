@@ -151,7 +151,7 @@ test('hens, eggs and photos are there after a restart', async ({
   await app.tap('Use photo');
   await app.tap('Save hen');
   await app.tap('Egg +1');
-  await app.getByRole('button', 'Undo').waitFor();
+  await app.getByRole('button', '1 egg').waitFor();
 
   await app.restart();
 

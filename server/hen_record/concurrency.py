@@ -14,18 +14,21 @@ class ConcurrencyLimiter:
 
     A socket occupies a thread until it closes, so sockets past their limit are refused and some
     threads always remain for HTTP. Requests past their limit wait with their bodies unread, which
-    bounds memory.
+    bounds memory. Requests that send e-mail have their own limit, so that a slow SMTP server does
+    not delay the others.
     """
 
     def __init__(self, wsgi_app: WSGIApplication) -> None:
         self.wsgi_app = wsgi_app
         self.socket_slots = BoundedSemaphore(limits.SOCKETS_PER_PROCESS)
         self.request_slots = BoundedSemaphore(limits.ACTIVE_REQUESTS_PER_PROCESS)
+        self.email_slots = BoundedSemaphore(limits.EMAIL_REQUESTS_PER_PROCESS)
 
     def __call__(self, environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
         if environ["PATH_INFO"].startswith("/socket.io/"):
             return self.serve_socket(environ, start_response)
-        with self.request_slots:
+        sends_email = environ["PATH_INFO"] == "/auth/code"
+        with self.email_slots if sends_email else self.request_slots:
             return self.wsgi_app(environ, start_response)
 
     def serve_socket(

@@ -39,7 +39,7 @@ class Settings(BaseSettings):
                 "hide_parameters": True,
                 "max_overflow": 0,
                 "pool_pre_ping": True,
-                "pool_size": limits.ACTIVE_REQUESTS_PER_PROCESS,
+                "pool_size": limits.ACTIVE_REQUESTS_PER_PROCESS + limits.EMAIL_REQUESTS_PER_PROCESS,
                 "pool_timeout": 10,
             },
             "JWT_ACCESS_TOKEN_EXPIRES": limits.TOKEN_LIFETIME,

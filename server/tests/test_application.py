@@ -125,3 +125,20 @@ def test_requests_past_the_concurrency_limit_wait():
         release.set()
 
     assert (active_count, len(entered)) == (8, 12)
+
+
+def test_blocked_email_requests_do_not_delay_other_requests():
+    release = Event()
+
+    def block_email_request(environ, start_response):
+        return release.wait(TIMEOUT_SECONDS) if environ["PATH_INFO"] == "/auth/code" else "served"
+
+    limiter = ConcurrencyLimiter(block_email_request)
+    with ThreadPoolExecutor(8) as executor:
+        futures = [executor.submit(limiter, {"PATH_INFO": "/auth/code"}, None) for _ in range(8)]
+        wait_until(lambda: all(future.running() for future in futures))
+        response = limiter({"PATH_INFO": "/health"}, None)
+        finished_count = sum(future.done() for future in futures)
+        release.set()
+
+    assert (response, finished_count) == ("served", 0)

@@ -12,6 +12,8 @@ import type {
 
 export const APP_NAME = 'Backyard Hen Record';
 
+export const VET_FLAG_LABEL = 'Worth showing a vet';
+
 export const TEMPERAMENT_LABELS: Record<Temperament, string> = {
   calm: 'Calm',
   friendly: 'Friendly',

@@ -9,11 +9,11 @@ export interface Symptom {
   sameDay: boolean;
 }
 
-type Verdict = Pick<Symptom, 'vetWorthy' | 'sameDay'>;
+type VetAdvice = Pick<Symptom, 'vetWorthy' | 'sameDay'>;
 
-const VET_TODAY: Verdict = { vetWorthy: true, sameDay: true };
-const VET: Verdict = { vetWorthy: true, sameDay: false };
-const WATCH: Verdict = { vetWorthy: false, sameDay: false };
+const VET_TODAY: VetAdvice = { vetWorthy: true, sameDay: true };
+const VET: VetAdvice = { vetWorthy: true, sameDay: false };
+const NO_VET: VetAdvice = { vetWorthy: false, sameDay: false };
 
 export const SYMPTOMS: Symptom[] = [
   {
@@ -142,56 +142,56 @@ export const SYMPTOMS: Symptom[] = [
   {
     code: 'paleCombLaying',
     label: 'Pale comb, not moulting',
-    ...WATCH,
+    ...NO_VET,
     plainText:
       'In a laying hen this may be heat, or anaemia from mites, lice or worms. If it stays pale, show a vet.',
   },
   {
     code: 'wateryDroppings',
     label: 'Watery droppings',
-    ...WATCH,
+    ...NO_VET,
     plainText:
       'Common in hot weather. Show a vet if they go on or she seems unwell, and the same day if she also has a swollen head, a blue comb or trouble breathing.',
   },
   {
     code: 'mites',
     label: 'Mites, lice or raised leg scales',
-    ...WATCH,
+    ...NO_VET,
     plainText:
       'Red mites feed at night and can cause anaemia, and leg mites lift the scales. Show a vet if they are heavy or keep coming back.',
   },
   {
     code: 'combScabs',
     label: 'Specks or scabs on the comb',
-    ...WATCH,
+    ...NO_VET,
     plainText:
       'Usually dried blood from a scratch. Raised spots may be fowlpox, and white flakes need a vet.',
   },
   {
     code: 'paleCombMoulting',
     label: 'Pale comb while moulting',
-    ...WATCH,
+    ...NO_VET,
     plainText:
       'A paler comb is normal during a moult, and in a young bird before her first egg.',
   },
   {
     code: 'featherLoss',
     label: 'Seasonal feather loss',
-    ...WATCH,
+    ...NO_VET,
     plainText:
       'Feathers falling from healthy skin, with no parasites or sores, is a moult.',
   },
   {
     code: 'broody',
     label: 'Broody',
-    ...WATCH,
+    ...NO_VET,
     plainText:
       'She stops laying and sits on the nest, for three to four weeks if left to it.',
   },
   {
     code: 'oddEgg',
     label: 'One soft-shell or double-yolk egg',
-    ...WATCH,
+    ...NO_VET,
     plainText:
       'A single odd egg is common, above all when a hen is starting to lay.',
   },

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 /** Prefix of queries that read the database. */
 export const JOURNAL_KEY = 'journal';
@@ -7,6 +7,8 @@ export const JOURNAL_KEY = 'journal';
 export const PHOTO_FILE_KEY = 'photoFile';
 
 export function createQueryClient(): QueryClient {
+  // The default, a timer, shows each result a frame late.
+  notifyManager.setScheduler(callback => Promise.resolve().then(callback));
   return new QueryClient({
     defaultOptions: {
       // The default `networkMode` pauses local queries while the phone is offline.

@@ -7,6 +7,7 @@ import {
 } from '../constants/labels';
 import { findSymptom } from '../constants/symptoms';
 import { listEggFlags } from './eggs';
+import { compactList } from './lists';
 import { formatCount } from './numbers';
 import type { JournalEntry, MoultStage, ObservationDetail } from './records';
 import { formatWeight, getWeightChange, type WeightUnit } from './weight';
@@ -15,10 +16,6 @@ export interface EntryText {
   title: string;
   details: string[];
   tags: string[];
-}
-
-function keepPresent(texts: Array<string | null>): string[] {
-  return texts.filter((text): text is string => Boolean(text));
 }
 
 function describeWeight(
@@ -46,7 +43,7 @@ function describeObservation(
   unit: WeightUnit,
 ): EntryText {
   const { combColour, moultStage, cropState } = observation;
-  const [title = 'Observation', ...otherFindings] = keepPresent([
+  const [title = 'Observation', ...otherFindings] = compactList([
     describeWeight(observation, unit),
     combColour && `${COMB_COLOUR_LABELS[combColour]} comb`,
     moultStage && describeMoultStage(moultStage),
@@ -54,7 +51,7 @@ function describeObservation(
   ]);
   return {
     title,
-    details: keepPresent([
+    details: compactList([
       ...otherFindings,
       observation.combNote,
       observation.note,
@@ -72,7 +69,7 @@ export function describeEntry(
     case 'eggRecord':
       return {
         title: formatCount(record.count, 'egg'),
-        details: keepPresent([record.note]),
+        details: compactList([record.note]),
         tags: listEggFlags(record).map(flag => EGG_FLAG_LABELS[flag]),
       };
     case 'observation':
@@ -80,15 +77,15 @@ export function describeEntry(
     case 'healthEntry':
       return {
         title: findSymptom(record.symptomCode)?.label ?? 'Health note',
-        details: keepPresent([record.text]),
+        details: compactList([record.text]),
         tags: record.status === 'resolved' ? ['Resolved'] : [],
       };
     case 'careEntry':
       return {
-        title: keepPresent([CARE_TYPE_LABELS[record.type], record.item]).join(
+        title: compactList([CARE_TYPE_LABELS[record.type], record.item]).join(
           ' · ',
         ),
-        details: keepPresent([record.amount]),
+        details: compactList([record.amount]),
         tags: [],
       };
   }

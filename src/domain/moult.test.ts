@@ -1,4 +1,5 @@
-import { clipBandsToYear, findMoultBands } from './moult';
+import { getYearRange } from './dates';
+import { clipBands, findMoultBands } from './moult';
 
 const findBands = stagesByDate =>
   findMoultBands(
@@ -53,9 +54,9 @@ test.each([
   [2026, [{ start: '2026-01-01', end: '2026-01-25', isOpen: false }]],
 ])('a band over New Year is clipped to %i', (year, expected) => {
   expect(
-    clipBandsToYear(
+    clipBands(
       findBands({ '2025-11-20': 'heavy', '2026-01-25': 'none' }),
-      year,
+      getYearRange(year),
     ),
   ).toEqual(expected);
 });

@@ -1,4 +1,4 @@
-import { formatFullDate, getYearRange, type DateRange } from './dates';
+import { formatFullDate, type DateRange } from './dates';
 import type { Observation } from './records';
 
 export interface MoultBand extends DateRange {
@@ -37,10 +37,6 @@ export function clipBands(
       end: band.end > end ? end : band.end,
       isOpen: band.isOpen && band.end <= end,
     }));
-}
-
-export function clipBandsToYear(bands: MoultBand[], year: number): MoultBand[] {
-  return clipBands(bands, getYearRange(year));
 }
 
 /** "3 September 2026 to 20 November 2026" */

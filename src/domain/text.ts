@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 import { formatNumber } from './numbers';
 
-export const MAX_TEXT_LENGTH = 2000;
+const MAX_TEXT_LENGTH = 2000;
 
 /** Matches control characters other than tab and newline, and unpaired surrogates. The backup server refuses NUL and unpaired surrogates. */
 // eslint-disable-next-line no-control-regex
@@ -25,4 +25,8 @@ export function createTextSchema(label: string, maxLength = MAX_TEXT_LENGTH) {
 
 export function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function normaliseEmail(text: string): string {
+  return text.trim().toLowerCase();
 }

@@ -82,3 +82,12 @@ export function getWeightChange({
     isFlagged: magnitude >= FLAGGED_CHANGE_PERCENT,
   };
 }
+
+/** `weighings` must not be empty. */
+export function findWeightExtremes(weighings: Weighing[]): {
+  lightestG: number;
+  heaviestG: number;
+} {
+  const weights = weighings.map(weighing => weighing.weightG);
+  return { lightestG: Math.min(...weights), heaviestG: Math.max(...weights) };
+}

@@ -1,7 +1,12 @@
 import { formatFullDate } from '../domain/dates';
 import type { MoultBand } from '../domain/moult';
 import { formatCount } from '../domain/numbers';
-import { formatWeight, type Weighing, type WeightUnit } from '../domain/weight';
+import {
+  findWeightExtremes,
+  formatWeight,
+  type Weighing,
+  type WeightUnit,
+} from '../domain/weight';
 import { colors } from '../theme';
 import type { Shape } from './shapes';
 import {
@@ -32,21 +37,13 @@ export interface WeightChartData {
   moultBands: MoultBand[];
 }
 
-function findExtremes(weighings: Weighing[]): {
-  lightestG: number;
-  heaviestG: number;
-} {
-  const weights = weighings.map(weighing => weighing.weightG);
-  return { lightestG: Math.min(...weights), heaviestG: Math.max(...weights) };
-}
-
 /** @param weighings At least one. */
 function buildWeightLine(
   axis: TimeAxis,
   weighings: Weighing[],
   unit: WeightUnit,
 ): Shape[] {
-  const { lightestG, heaviestG } = findExtremes(weighings);
+  const { lightestG, heaviestG } = findWeightExtremes(weighings);
   const scaleG = Math.max(heaviestG - lightestG, heaviestG * MIN_SCALE_RATIO);
   const getY = (weightG: number): number =>
     PLOT_HEIGHT / 2 -
@@ -133,7 +130,7 @@ export function describeWeightChart({
   if (weighings.length === 1) {
     return `Weight: ${describeWeighing(weighings[0])}`;
   }
-  const { lightestG, heaviestG } = findExtremes(weighings);
+  const { lightestG, heaviestG } = findWeightExtremes(weighings);
   return (
     `Weight: ${formatCount(
       weighings.length,

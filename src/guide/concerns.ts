@@ -1,18 +1,19 @@
 import { findSymptom } from '../constants/symptoms';
 import { countDaysBetween, formatDayPhrase } from '../domain/dates';
+import { compactList } from '../domain/lists';
 import type { HealthEntry } from '../domain/records';
 import type { HenFacts, ObservationReading } from './facts';
 import { hasOpenSymptom, listEarlierReadings } from './history';
-import { compactList, joinSentences, pickVariant } from './phrasing';
+import { joinSentences, pickVariant } from './phrasing';
 import { getSymptomPhrase } from './symptomPhrases';
 
 const DARK_COMB_BREEDS = /silkie|silky|cemani|sumatra/i;
 
 /** From this hour she has certainly eaten, so a full crop is expected. */
-const FED_HOUR = 12;
+const MORNING_END_HOUR = 12;
 
 /** The age in days up to which an observed sign outlasts later entries of other types. */
-const SIGN_RETENTION_DAYS = 2;
+const SIGN_RETENTION_DAYS = { combColour: 14, cropState: 2 };
 
 /** The conditions under which a vet-worthy symptom becomes a same-day one, keyed by symptom code. */
 const SAME_DAY_CONDITIONS: Partial<Record<string, string>> = {
@@ -39,7 +40,7 @@ type Sign = Pick<Concern, 'severity' | 'text' | 'clause'> & {
   symptomCode: string;
 };
 
-/** Returns null for a dark-combed breed whose comb was also dark at the previous reading. */
+/** Returns null for a dark-combed breed whose earlier readings were all dark. */
 function describeDarkComb(
   facts: HenFacts,
   reading: ObservationReading,
@@ -47,12 +48,12 @@ function describeDarkComb(
   const { hen, today } = facts;
   const day = formatDayPhrase(reading.date, today);
   const sign = { symptomCode: 'darkComb', clause: `her comb was dark ${day}` };
-  const previousColour = listEarlierReadings(facts, reading).find(
-    ({ combColour }) => combColour !== null && combColour !== 'scabbed',
-  )?.combColour;
-  const hasTurnedDark = previousColour && previousColour !== 'purpleDark';
+  const earlierColours = listEarlierReadings(facts, reading)
+    .map(({ combColour }) => combColour)
+    .filter(colour => colour !== null && colour !== 'scabbed');
+  const hasTurnedDark = earlierColours.some(colour => colour !== 'purpleDark');
   const isDarkBreed = DARK_COMB_BREEDS.test(hen.breed ?? '');
-  if (isDarkBreed && previousColour === 'purpleDark') {
+  if (isDarkBreed && !hasTurnedDark && earlierColours.length > 0) {
     return null;
   }
   if (isDarkBreed && !hasTurnedDark) {
@@ -81,7 +82,7 @@ function describeCrop(
   const day = formatDayPhrase(date, today);
   const isHard = cropState === 'hard';
   const texture = isHard ? 'hard' : 'squishy or sour';
-  const isMorning = new Date(at).getHours() < FED_HOUR;
+  const isMorning = new Date(at).getHours() < MORNING_END_HOUR;
   const morningAdvice = isHard
     ? 'Before her first feed, that suggests a blockage and is worth showing a vet.'
     : 'In the morning that usually means a yeast overgrowth, and it is worth showing a vet.';
@@ -90,7 +91,7 @@ function describeCrop(
     : 'Feel it again before her morning feed, and if it is no different, show a vet.';
   return {
     symptomCode: isHard ? 'hardCrop' : 'sourCrop',
-    severity: isMorning ? SEVERITY.vet : SEVERITY.probablyNormal,
+    severity: isMorning || !isHard ? SEVERITY.vet : SEVERITY.probablyNormal,
     text: `${hen.name} had a ${texture} crop ${day}. ${
       isMorning ? morningAdvice : laterAdvice
     }`,
@@ -152,7 +153,7 @@ export function listUnrecordedConcerns(facts: HenFacts): Concern[] {
     const reading = observations.find(candidate => candidate[field] !== null);
     if (
       reading === undefined ||
-      countDaysBetween(reading.date, today) > SIGN_RETENTION_DAYS
+      countDaysBetween(reading.date, today) > SIGN_RETENTION_DAYS[field]
     ) {
       return null;
     }

@@ -1,4 +1,5 @@
 import { formatDayAndMonth, formatDayPhrase } from '../domain/dates';
+import { compactList } from '../domain/lists';
 import type { CombColour, ObservationDetail } from '../domain/records';
 import type { HenFacts, Remark } from './facts';
 import {
@@ -7,12 +8,7 @@ import {
   isMoulting,
   listEarlierReadings,
 } from './history';
-import {
-  compactList,
-  joinClauses,
-  joinSentences,
-  pickVariant,
-} from './phrasing';
+import { joinClauses, joinSentences, pickVariant } from './phrasing';
 import { findWeightClause, remarkOnWeight } from './weightRemarks';
 
 const COMB_ADJECTIVES: Record<CombColour, string> = {

@@ -1,14 +1,9 @@
 import { countDaysBetween, type LocalDate } from '../domain/dates';
+import { compactList, type Optional } from '../domain/lists';
+import { capitalise } from '../domain/text';
 
 const ROTATION_EPOCH = '1970-01-01';
 const HASH_MODULUS = 1_000_003;
-
-type Optional<Value> = Value | false | null | undefined;
-
-/** Drops the elements whose condition was false. */
-export function compactList<Value>(values: Optional<Value>[]): Value[] {
-  return values.filter((value): value is Value => Boolean(value));
-}
 
 function hashText(text: string): number {
   return Array.from(text).reduce(
@@ -38,5 +33,5 @@ export function joinSentences(sentences: Optional<string>[]): string {
 /** Builds one sentence from lower-case clauses. Returns null if there is no clause. */
 export function joinClauses(clauses: Optional<string>[]): string | null {
   const text = compactList(clauses).join(', and ');
-  return text === '' ? null : `${text[0].toUpperCase()}${text.slice(1)}.`;
+  return text === '' ? null : `${capitalise(text)}.`;
 }

@@ -1,5 +1,5 @@
 /** Each phrase follows "the" inside a sentence. Keyed by symptom code. */
-export const SYMPTOM_PHRASES: Partial<Record<string, string>> = {
+const SYMPTOM_PHRASES: Partial<Record<string, string>> = {
   sourCrop: 'sour crop',
   hardCrop: 'hard crop',
   darkComb: 'dark comb',

@@ -6,11 +6,16 @@ import {
   type LocalDate,
 } from '../domain/dates';
 import type { EggMonth, EggYear } from '../domain/eggStatistics';
+import { compactList } from '../domain/lists';
 import type { MoultBand } from '../domain/moult';
 import { formatCount, formatNumber, sumValues } from '../domain/numbers';
 import type { Hen } from '../domain/records';
-import { formatWeight, type WeightUnit } from '../domain/weight';
-import { compactList, joinClauses, joinSentences } from './phrasing';
+import {
+  findWeightExtremes,
+  formatWeight,
+  type WeightUnit,
+} from '../domain/weight';
+import { joinClauses, joinSentences } from './phrasing';
 
 export interface YearFacts {
   hen: Hen;
@@ -112,9 +117,9 @@ function describeWeight({ weighings, unit }: YearFacts): string | null {
   if (weighings.length === 0) {
     return null;
   }
-  const weights = weighings.map(({ weightG }) => weightG);
-  const lowest = formatWeight(Math.min(...weights), unit);
-  const highest = formatWeight(Math.max(...weights), unit);
+  const { lightestG, heaviestG } = findWeightExtremes(weighings);
+  const lowest = formatWeight(lightestG, unit);
+  const highest = formatWeight(heaviestG, unit);
   return lowest === highest
     ? `she weighed ${lowest}`
     : `her weight ranged from ${lowest} to ${highest}`;

@@ -1,14 +1,11 @@
-import { showToast, showWriteError } from '../components/popups/toast';
 import { useToday } from '../context/TodayContext';
 import type { LocalDate, YearMonth } from '../domain/dates';
 import type { Hen } from '../domain/records';
 import {
-  addEggToday,
   countEggsOnDay,
   getEggOverview,
   saveEggRecord,
 } from '../services/eggService';
-import { useDeleteRecord } from './useDeleteRecord';
 import { useJournalQuery } from './useJournalQuery';
 import { useJournalWrite } from './useJournalWrite';
 
@@ -28,22 +25,4 @@ export function useEggCountOnDay(henId: string, date: LocalDate) {
 
 export function useSaveEggRecord() {
   return useJournalWrite(saveEggRecord);
-}
-
-/** Egg +1: adds one egg today, then shows Undo or the reason for refusal. */
-export function useAddEgg(hen: Hen): () => Promise<void> {
-  const addEgg = useJournalWrite(addEggToday);
-  const deleteRecord = useDeleteRecord();
-  return async () => {
-    try {
-      const id = await addEgg(hen.id);
-      showToast({
-        message: `One egg for ${hen.name}`,
-        icon: 'egg',
-        onUndo: () => deleteRecord({ type: 'eggRecord', id }),
-      });
-    } catch (error) {
-      showWriteError(error);
-    }
-  };
 }

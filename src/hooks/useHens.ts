@@ -9,8 +9,10 @@ import {
 import { useJournalQuery } from './useJournalQuery';
 import { useJournalWrite } from './useJournalWrite';
 
+export const FLOCK_QUERY_NAME = 'flock';
+
 export function useFlock() {
-  return useJournalQuery('flock', getFlock, useToday());
+  return useJournalQuery(FLOCK_QUERY_NAME, getFlock, useToday());
 }
 
 export function useHen(henId: string) {

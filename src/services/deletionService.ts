@@ -7,7 +7,7 @@ import type { EntryType } from '../domain/records';
 import { removePhotoFiles } from './photoService';
 import { runWrite, type ServiceContext } from './serviceContext';
 
-export interface RecordReference {
+export interface DeletionTarget {
   type: 'hen' | 'coopLog' | EntryType;
   id: string;
 }
@@ -15,7 +15,7 @@ export interface RecordReference {
 /** Deletes a record with its entries, photos and photo files. A missing record is not an error. */
 export async function deleteRecord(
   context: ServiceContext,
-  { type, id }: RecordReference,
+  { type, id }: DeletionTarget,
 ): Promise<void> {
   const photoIds = await runWrite(context, async ({ transaction, now }) => {
     await tombstoneRecords(transaction, type, sql`id = ${id}`, now);

@@ -1,21 +1,8 @@
 import { getLastSevenDays, listDates, type LocalDate } from '../domain/dates';
 import { sumEggs } from '../domain/eggs';
-import type { HenProfile } from '../domain/records';
+import type { Flock } from '../domain/flock';
 import { selectHens } from './henService';
 import type { ServiceContext } from './serviceContext';
-
-export interface FlockHen extends HenProfile {
-  todayEggCount: number;
-  /** Always false for an archived hen. */
-  hasOpenVetFlag: boolean;
-}
-
-export interface Flock {
-  activeHens: FlockHen[];
-  archivedHens: FlockHen[];
-  /** The flock's eggs on each of the last seven days. The last element is today. */
-  dailyEggCounts: number[];
-}
 
 export async function getFlock(
   { database }: ServiceContext,

@@ -33,7 +33,10 @@ export type { GuideLine };
 /** A resolved broody entry explains a laying pause for this long. */
 const RESOLVED_HISTORY_DAYS = 60;
 
-/** A health entry also counts on the day that it was resolved, so that the guide answers the resolution. */
+/**
+ * A health entry also counts on the day that it was resolved, so that the guide answers the resolution.
+ * Among observations, the latest is the one with the latest time, whichever was written last.
+ */
 async function findLatestEntry(
   database: Database,
   henId: string,
@@ -58,7 +61,8 @@ async function findLatestEntry(
   const record =
     type === 'observation'
       ? await selectObservations(database, henId)
-          .where('id', '=', id)
+          .orderBy('at', 'desc')
+          .limit(1)
           .executeTakeFirst()
       : await database
           .selectFrom(type)

@@ -67,15 +67,30 @@ test('the badge stays until every flagged entry is resolved', async () => {
   expect(await hasBadge()).toBe(false);
 });
 
-test('resolving stores the day', async () => {
-  await addHealthEntry(context, henId, {
-    date: '2026-06-01',
-    status: 'resolved',
+test('resolving an open entry stores today', async () => {
+  const input = buildHealthInput({ date: '2026-06-01' });
+  const id = await addHealthEntry(context, henId, input);
+
+  await saveHealthEntry(context, {
+    henId,
+    id,
+    input: { ...input, status: 'resolved' },
   });
 
   expect(
     await listHealthEntries(context, henId, getYearRange(2026)),
   ).toMatchObject([{ resolvedAt: TODAY }]);
+});
+
+test('a back-filled resolved entry is resolved on its own date', async () => {
+  await addHealthEntry(context, henId, {
+    date: '2026-02-01',
+    status: 'resolved',
+  });
+
+  expect(
+    await listHealthEntries(context, henId, getYearRange(2026)),
+  ).toMatchObject([{ resolvedAt: '2026-02-01' }]);
 });
 
 test('a reopened entry is open and has no resolution date', async () => {

@@ -13,7 +13,8 @@ export function saveHealthEntry(
   return runWrite(context, scope =>
     writeEntry(scope, 'healthEntry', request, ({ stored }) => {
       const input = healthSchema.parse(request.input);
-      const resolvedAt = stored?.resolvedAt ?? scope.today;
+      // An entry that is new and already resolved describes the past, not a recovery today.
+      const resolvedAt = stored ? stored.resolvedAt ?? scope.today : input.date;
       const isSameSymptom =
         stored !== undefined && stored.symptomCode === input.symptomCode;
       return {

@@ -5,10 +5,9 @@ import {
   buildObservationInput,
   createTestPhoto,
 } from '../../test/support/records';
-import { getYearRange } from '../domain/dates';
 import { getBodySummary } from './bodyService';
 import { deleteRecord } from './deletionService';
-import { listObservations, saveObservation } from './observationService';
+import { saveObservation, selectObservations } from './observationService';
 
 let context;
 let henId;
@@ -64,7 +63,9 @@ test('the previous weight is the nearest earlier one, whatever the order of entr
   });
   await addObservation(context, henId, { date: '2026-06-01', weightG: 2200 });
 
-  const [latest] = await listObservations(context, henId, getYearRange(2026));
+  const [latest] = await selectObservations(context.database, henId)
+    .orderBy('at', 'desc')
+    .execute();
 
   expect(latest).toMatchObject({
     previousWeightG: 2000,

@@ -1,14 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/schema';
 import { assertNotFuture } from '../domain/dateRules';
-import type { DateRange, LocalDate } from '../domain/dates';
+import type { LocalDate } from '../domain/dates';
 import { findMoultBands, type MoultBand } from '../domain/moult';
 import {
   hasFindings,
   observationSchema,
   type ObservationInput,
 } from '../domain/observation';
-import type { ObservationDetail } from '../domain/records';
 import { RuleError } from '../domain/ruleError';
 import { writeEntry, type SaveEntryRequest } from './entryWriter';
 import {
@@ -45,19 +44,6 @@ export function selectObservations(database: Database, henId: string) {
       selectPreviousWeighing<LocalDate>('date').as('previousWeightDate'),
     ])
     .where('henId', '=', henId);
-}
-
-/** Returns her observations in `range`, newest first. */
-export function listObservations(
-  { database }: ServiceContext,
-  henId: string,
-  range: DateRange,
-): Promise<ObservationDetail[]> {
-  return selectObservations(database, henId)
-    .where(eb => eb.between('date', range.start, range.end))
-    .orderBy('date', 'desc')
-    .orderBy('at', 'desc')
-    .execute();
 }
 
 /** Returns the moults of her whole history, oldest first. */

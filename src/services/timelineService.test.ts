@@ -20,17 +20,17 @@ beforeEach(async () => {
   henId = await addHen(context);
 });
 
-test('a day lists every type of entry, most recently written first', async () => {
+test('a day lists every type of entry, latest first', async () => {
   await addCareEntry(context, henId);
   await addEggs(context, henId);
   await addHealthEntry(context, henId);
-  await addObservation(context, henId, { weightG: 2000 });
+  await addObservation(context, henId, { time: '07:20', weightG: 2000 });
 
   expect(listTypes(await getTimelinePage(context, { henId }))).toEqual([
-    'observation',
     'healthEntry',
     'eggRecord',
     'careEntry',
+    'observation',
   ]);
 });
 

@@ -14,7 +14,7 @@ const DAYS_PER_PAGE = 15;
 
 export interface TimelineDay {
   date: LocalDate;
-  /** Most recently written first. */
+  /** Latest first. */
   entries: JournalEntry[];
 }
 
@@ -38,6 +38,13 @@ export interface TimelineRequest extends TimelineFilter {
 }
 
 type StoredEntry = JournalEntry & { record: { updatedAt: number } };
+
+/** Only an observation has a time of day. */
+function getSortTime(entry: StoredEntry): number {
+  return entry.type === 'observation'
+    ? Date.parse(entry.record.at)
+    : entry.record.updatedAt;
+}
 
 function buildCondition(
   type: EntryType,
@@ -113,7 +120,7 @@ export async function getTimelinePage(
   );
   const entries = entriesByType
     .flat()
-    .sort((first, second) => second.record.updatedAt - first.record.updatedAt);
+    .sort((first, second) => getSortTime(second) - getSortTime(first));
   return {
     days: dates.map(date => ({
       date,

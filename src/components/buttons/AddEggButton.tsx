@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Routes } from '../../constants/routes';
 import type { Hen } from '../../domain/records';
-import { useAddEgg } from '../../hooks/useEggs';
+import { useAddEgg } from '../../hooks/useAddEgg';
 import { colors, radii, spacing } from '../../theme';
 import { Touchable } from './Touchable';
 

@@ -5,7 +5,7 @@ export type ColorName = keyof typeof colors;
 type Variant = keyof typeof typography;
 
 /** The font scale at which text inside fixed-size controls stops growing. */
-export const COMPACT_FONT_SCALE = 1.3;
+const COMPACT_FONT_SCALE = 1.3;
 
 interface AppTextProps extends TextProps {
   variant?: Variant;

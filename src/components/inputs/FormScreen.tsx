@@ -11,7 +11,7 @@ import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import type { FormSubmission } from '../../hooks/useJournalForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { PhotoDraft } from '../../hooks/usePhotoDraft';
-import type { RecordReference } from '../../services/deletionService';
+import type { DeletionTarget } from '../../services/deletionService';
 import { spacing } from '../../theme';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
@@ -30,7 +30,7 @@ interface FormScreenProps extends PropsWithChildren {
   form: FormSubmission;
   photo?: PhotoDraft;
   /** The stored entry that the form edits. Adds a Delete button. */
-  entry?: RecordReference;
+  entry?: DeletionTarget;
   /** Defaults to going back. */
   onSaved?(recordId: string): void;
 }
@@ -53,7 +53,7 @@ export function FormScreen({
 
   useEffect(hideToast, []);
 
-  async function save(): Promise<void> {
+  async function saveForm(): Promise<void> {
     const recordId = await form.submit();
     if (recordId !== null) {
       Keyboard.dismiss();
@@ -62,8 +62,8 @@ export function FormScreen({
     }
   }
 
-  async function deleteEntry(reference: RecordReference): Promise<void> {
-    await deleteRecord(reference);
+  async function deleteEntry(target: DeletionTarget): Promise<void> {
+    await deleteRecord(target);
     setIsDeleteOpen(false);
     guard.release();
     navigation.goBack();
@@ -93,7 +93,7 @@ export function FormScreen({
           <Button
             label={saveLabel}
             isBusy={form.isSaving || photo?.isResizing}
-            onPress={save}
+            onPress={saveForm}
           />
         </BottomBar>
       </Screen>

@@ -41,13 +41,13 @@ export function CameraModal({ title, onUse, onClose }: CameraModalProps) {
     setCapturedUri(undefined);
   }
 
-  function close(): void {
+  function closeCamera(): void {
     discardCapture();
     onClose();
   }
 
   return (
-    <DarkModal title={title} closeLabel="Close camera" onClose={close}>
+    <DarkModal title={title} closeLabel="Close camera" onClose={closeCamera}>
       <View style={styles.frame}>
         <camera.Viewfinder
           ref={viewfinder}

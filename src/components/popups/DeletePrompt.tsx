@@ -20,7 +20,7 @@ export function DeletePrompt({
 }: DeletePromptProps) {
   const [status, setStatus] = useState<'idle' | 'deleting' | 'failed'>('idle');
 
-  function confirm(): void {
+  function confirmDeletion(): void {
     setStatus('deleting');
     onConfirm().then(
       () => setStatus('idle'),
@@ -39,7 +39,7 @@ export function DeletePrompt({
         label={confirmLabel}
         variant="destructive"
         isBusy={status === 'deleting'}
-        onPress={confirm}
+        onPress={confirmDeletion}
       />
       <Button label="Cancel" variant="quiet" onPress={() => onCancel()} />
     </>

@@ -14,7 +14,7 @@ export function SheetFormActions({
   saveLabel,
   onClose,
 }: SheetFormActionsProps) {
-  async function save(): Promise<void> {
+  async function saveForm(): Promise<void> {
     if ((await form.submit()) !== null) {
       onClose();
     }
@@ -23,7 +23,7 @@ export function SheetFormActions({
   return (
     <>
       <FormMessage message={form.message} />
-      <Button label={saveLabel} isBusy={form.isSaving} onPress={save} />
+      <Button label={saveLabel} isBusy={form.isSaving} onPress={saveForm} />
       <Button label="Cancel" variant="quiet" onPress={onClose} />
     </>
   );

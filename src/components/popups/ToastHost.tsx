@@ -16,7 +16,7 @@ const ICONS = { done: Check, egg: EggShape, info: Info };
 
 function ToastBody({ message, icon = 'done', onUndo }: ToastContent) {
   const Icon = ICONS[icon];
-  function undo(): void {
+  function undoWrite(): void {
     hideToast();
     onUndo?.().catch(showWriteError);
   }
@@ -27,7 +27,7 @@ function ToastBody({ message, icon = 'done', onUndo }: ToastContent) {
         {message}
       </AppText>
       {onUndo && (
-        <Touchable onPress={undo} style={styles.undo}>
+        <Touchable onPress={undoWrite} style={styles.undo}>
           <AppText variant="strong" color="primary" isCompact>
             Undo
           </AppText>

@@ -15,12 +15,12 @@ export function convertUriToPath(uri: string): string {
 }
 
 /** iOS reports the temporary directory with a trailing slash, and with or without the `/private` prefix. */
-function normalizePath(path: string): string {
+function normalisePath(path: string): string {
   return path.replace(/^\/private\//, '/').replace(/\/$/, '');
 }
 
 export function getTemporaryPath(fileName: string): string {
-  return `${normalizePath(RNFS.TemporaryDirectoryPath)}/${fileName}`;
+  return `${normalisePath(RNFS.TemporaryDirectoryPath)}/${fileName}`;
 }
 
 /** Whether `uri` is inside the app's own temporary or cache directory. */
@@ -28,11 +28,11 @@ export function isTemporaryUri(uri: string): boolean {
   if (!uri.startsWith(FILE_SCHEME)) {
     return false;
   }
-  const path = normalizePath(convertUriToPath(uri));
+  const path = normalisePath(convertUriToPath(uri));
   return (
     !path.split('/').includes('..') &&
     [RNFS.TemporaryDirectoryPath, RNFS.CachesDirectoryPath].some(directory =>
-      path.startsWith(`${normalizePath(directory)}/`),
+      path.startsWith(`${normalisePath(directory)}/`),
     )
   );
 }

@@ -6,6 +6,7 @@ import { Field } from '../../components/inputs/Field';
 import { TextBox } from '../../components/inputs/TextBox';
 import { Routes } from '../../constants/routes';
 import { RuleError } from '../../domain/ruleError';
+import { normaliseEmail } from '../../domain/text';
 import type { CodeSender } from '../../hooks/useCodeSender';
 import { useSignInRequest } from '../../hooks/useSignInRequest';
 import type { RootStackParams } from '../../navigation/routeParams';
@@ -42,7 +43,7 @@ export function EmailStep({
   const [text, setText] = useState(initialEmail);
   // An earlier code is still valid while the server refuses to send another.
   const [isRateLimited, setIsRateLimited] = useState(false);
-  const email = text.trim().toLowerCase();
+  const email = normaliseEmail(text);
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -50,7 +51,7 @@ export function EmailStep({
     request.clearError();
   }
 
-  function submit(): void {
+  function submitEmail(): void {
     request.run(
       async () => {
         // The server decides whether an address is well formed.
@@ -69,7 +70,7 @@ export function EmailStep({
       {...INTROS[purpose]}
       submitLabel="Send code"
       isBusy={request.isBusy}
-      onSubmit={submit}
+      onSubmit={submitEmail}
     >
       <Field
         label="E-mail address"
@@ -80,7 +81,7 @@ export function EmailStep({
           aria-label="E-mail address"
           value={text}
           onChangeText={changeText}
-          onSubmitEditing={submit}
+          onSubmitEditing={submitEmail}
           submitBehavior="submit"
           autoFocus
           inputMode="email"

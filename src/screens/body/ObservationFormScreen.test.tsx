@@ -7,8 +7,7 @@ import {
   openHen,
   press,
 } from '../../../test/support/renderApp';
-import { getYearRange } from '../../domain/dates';
-import { listObservations } from '../../services/observationService';
+import { selectObservations } from '../../services/observationService';
 import { setWeightUnit } from '../../services/settingsService';
 
 let platform;
@@ -17,7 +16,7 @@ let henId;
 async function saveAndRead() {
   await press('Save observation');
   await screen.findByText('Written down');
-  return (await listObservations(platform, henId, getYearRange(2026)))[0];
+  return selectObservations(platform.database, henId).executeTakeFirst();
 }
 
 async function openNewObservation() {

@@ -3,22 +3,22 @@ import { Circle } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../components/common/AppText';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
-import type { Flock, FlockHen } from '../../services/flockService';
+import type { Flock, FlockHen } from '../../domain/flock';
 import { colors, radii, spacing } from '../../theme';
 
 const RING_SIZE = 68;
 const MAX_BAR_HEIGHT = 40;
 const MIN_BAR_HEIGHT = 6;
 
-function describeLayers(hens: FlockHen[], layerCount: number): string {
-  if (layerCount === 0) {
+function describeLayingHens(hens: FlockHen[], layingHenCount: number): string {
+  if (layingHenCount === 0) {
     return 'None collected yet';
   }
   if (hens.length === 1) {
     return `${hens[0].name} has laid`;
   }
-  return `${layerCount} of ${hens.length} hens ${
-    layerCount === 1 ? 'has' : 'have'
+  return `${layingHenCount} of ${hens.length} hens ${
+    layingHenCount === 1 ? 'has' : 'have'
   } laid`;
 }
 
@@ -30,15 +30,15 @@ export function EggsTodayCard({
   const isMotionReduced = useReducedMotion();
   const isNarrow = useIsNarrowScreen();
   const todayCount = dailyEggCounts[dailyEggCounts.length - 1];
-  const layerCount = activeHens.filter(hen => hen.todayEggCount > 0).length;
-  const layers = describeLayers(activeHens, layerCount);
+  const layingHenCount = activeHens.filter(hen => hen.todayEggCount > 0).length;
+  const description = describeLayingHens(activeHens, layingHenCount);
   const highestCount = Math.max(activeHens.length, ...dailyEggCounts);
   return (
     <View
       accessible
       role="group"
       aria-label={`Eggs today: ${todayCount}`}
-      accessibilityHint={`${layers}. The last seven days: ${dailyEggCounts.join(
+      accessibilityHint={`${description}. The last seven days: ${dailyEggCounts.join(
         ', ',
       )}`}
       style={styles.card}
@@ -48,7 +48,7 @@ export function EggsTodayCard({
           size={RING_SIZE}
           thickness={7}
           borderWidth={0}
-          progress={layerCount / activeHens.length}
+          progress={layingHenCount / activeHens.length}
           animated={!isMotionReduced}
           color={colors.primary}
           unfilledColor={colors.onDarkTrack}
@@ -69,7 +69,7 @@ export function EggsTodayCard({
           isCompact
           numberOfLines={2}
         >
-          {layers}
+          {description}
         </AppText>
       </View>
       <View style={styles.week}>

@@ -4,32 +4,26 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../components/cards/RowGroup';
 import { GuideBubble } from '../../components/common/GuideBubble';
 import { SwitchRow } from '../../components/inputs/SwitchRow';
+import { splitIntoChunks } from '../../domain/lists';
 import { formatCount } from '../../domain/numbers';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import type { Flock, FlockHen } from '../../services/flockService';
+import type { Flock, FlockHen } from '../../domain/flock';
 import { spacing, TOAST_CLEARANCE } from '../../theme';
 import { EggsTodayCard } from './EggsTodayCard';
 import { HenCard } from './HenCard';
 
 type GridRow = FlockHen[] | 'archiveSwitch';
 
-function splitIntoRows(hens: FlockHen[], columnCount: number): FlockHen[][] {
-  return Array.from(
-    { length: Math.ceil(hens.length / columnCount) },
-    (_, index) => hens.slice(index * columnCount, (index + 1) * columnCount),
-  );
-}
-
 export function FlockGrid({ flock }: { flock: Flock }) {
   const { activeHens, archivedHens } = flock;
   const columnCount = useIsLargeText() ? 1 : 2;
   const [isArchiveShown, setIsArchiveShown] = useState(false);
 
-  const rows: GridRow[] = splitIntoRows(activeHens, columnCount);
+  const rows: GridRow[] = splitIntoChunks(activeHens, columnCount);
   if (archivedHens.length > 0) {
     rows.push(
       'archiveSwitch',
-      ...splitIntoRows(isArchiveShown ? archivedHens : [], columnCount),
+      ...splitIntoChunks(isArchiveShown ? archivedHens : [], columnCount),
     );
   }
 
@@ -66,6 +60,7 @@ export function FlockGrid({ flock }: { flock: Flock }) {
       keyExtractor={row => (row === 'archiveSwitch' ? row : row[0].id)}
       renderItem={renderRow}
       initialNumToRender={4}
+      windowSize={5}
       ListHeaderComponent={
         activeHens.length > 0 ? (
           <EggsTodayCard flock={flock} />

@@ -47,6 +47,19 @@ test('Undo removes the egg', async () => {
   expect(await screen.findByLabelText('Eggs today: 0')).toBeOnTheScreen();
 });
 
+test('a failed write is explained and takes the egg back', async () => {
+  await renderApp(platform);
+  await screen.findByLabelText('Eggs today: 0');
+  jest
+    .spyOn(platform.connection, 'execute')
+    .mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await press('Egg +1 for Marigold');
+
+  expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Eggs today: 0')).toBeOnTheScreen();
+});
+
 test('five taps before the first write finishes give 3 eggs and the limit message', async () => {
   await renderApp(platform);
   const button = await screen.findByRole('button', {

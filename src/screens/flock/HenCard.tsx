@@ -8,13 +8,13 @@ import { AppText } from '../../components/common/AppText';
 import { HenPortrait } from '../../components/common/HenPortrait';
 import { Tag } from '../../components/common/Tag';
 import { EggShape } from '../../components/illustrations/EggShape';
-import { ARCHIVE_STATUS_LABELS } from '../../constants/labels';
+import { ARCHIVE_STATUS_LABELS, VET_FLAG_LABEL } from '../../constants/labels';
 import { Routes } from '../../constants/routes';
 import { useToday } from '../../context/TodayContext';
 import { formatHenAge } from '../../domain/age';
 import { DAILY_EGG_LIMIT } from '../../domain/eggs';
 import { bindNumbersToUnits, formatCount } from '../../domain/numbers';
-import type { FlockHen } from '../../services/flockService';
+import type { FlockHen } from '../../domain/flock';
 import { colors, MIN_TOUCH_SIZE, radii, shadows, spacing } from '../../theme';
 
 function EggMarkers({ count }: { count: number }) {
@@ -52,7 +52,7 @@ export const HenCard = memo(function HenCard({ hen }: { hen: FlockHen }) {
           hen.breed,
           age,
           status,
-          hen.hasOpenVetFlag && 'Worth showing a vet',
+          hen.hasOpenVetFlag && VET_FLAG_LABEL,
         ]
           .filter(Boolean)
           .join(', ')}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '../../components/buttons/Touchable';
 import { AppText } from '../../components/common/AppText';
+import { VET_FLAG_LABEL } from '../../constants/labels';
 import { findSymptom } from '../../constants/symptoms';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 
@@ -28,7 +29,7 @@ export function VetBanner({
       >
         <Stethoscope size={18} color={colors.vet} />
         <AppText variant="label" color="vet" style={styles.title}>
-          Worth showing a vet
+          {VET_FLAG_LABEL}
         </AppText>
         <AppText color="vet" isCompact style={styles.toggle}>
           {isExpanded ? 'Hide' : 'Why'}

@@ -43,9 +43,9 @@ export function DeleteAllPrompt({
   onDelete,
   onSignIn,
 }: DeleteAllPromptProps) {
-  const close = () => onStepChange(null);
+  const closeSheet = () => onStepChange(null);
   const cancelButton = (
-    <Button label="Cancel" variant="quiet" onPress={close} />
+    <Button label="Cancel" variant="quiet" onPress={closeSheet} />
   );
 
   switch (step) {
@@ -57,7 +57,7 @@ export function DeleteAllPrompt({
             title="Delete all data?"
             message={`${PHONE_LOSS_MESSAGE}\n\n${
               email
-                ? `You are signed out, so the backup for ${email} will stay. To delete that too, sign in first.`
+                ? `You are signed out, so the backup for ${email} will stay. To delete that too, sign in first, which turns backup on, and then come back here.`
                 : 'You are not signed in, so if you have a backup, it will stay.'
             }`}
           />
@@ -85,7 +85,7 @@ export function DeleteAllPrompt({
             title="Delete all data?"
             message={PHONE_LOSS_MESSAGE}
           />
-          <Button label="Keep my journal" onPress={close} />
+          <Button label="Keep my journal" onPress={closeSheet} />
           <Button
             label="Continue"
             variant="quietDestructive"
@@ -141,7 +141,11 @@ export function DeleteAllPrompt({
           ) : (
             <Button label="Try again" onPress={() => onDelete('everywhere')} />
           )}
-          <Button label="Keep my journal" variant="secondary" onPress={close} />
+          <Button
+            label="Keep my journal"
+            variant="secondary"
+            onPress={closeSheet}
+          />
           <Button
             label="Delete from this phone only"
             variant="quietDestructive"

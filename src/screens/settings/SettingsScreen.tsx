@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { AppIcon } from '../../components/illustrations/AppIcon';
+import { APP_NAME } from '../../constants/labels';
 import { Routes } from '../../constants/routes';
 import type { ScreenProps } from '../../navigation/routeParams';
 import { spacing } from '../../theme';
@@ -31,7 +32,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <ExportJournalRow />
           <ListRow
             icon={BookOpen}
-            title="Guide notes"
+            title="Guide Notes"
             subtitle="A healthy comb, crop and moult"
             onPress={() => navigation.navigate(Routes.GuideNotes)}
           />
@@ -50,7 +51,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <View style={styles.about}>
           <AppIcon size={60} />
           <AppText variant="strong" isCentered style={styles.appName}>
-            Backyard Hen Record
+            {APP_NAME}
           </AppText>
           <AppText variant="caption">{`Version ${version}`}</AppText>
         </View>

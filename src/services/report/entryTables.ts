@@ -4,6 +4,7 @@ import {
   COMB_COLOUR_LABELS,
   CROP_STATE_LABELS,
   MOULT_STAGE_LABELS,
+  VET_FLAG_LABEL,
 } from '../../constants/labels';
 import {
   formatDayAndMonth,
@@ -30,7 +31,7 @@ function buildHealthRow(record: HealthEntry, unit: WeightUnit): Row {
     formatShortDate(date),
     [
       html`<b>${title}</b>`,
-      vetFlag && html` <span class="vet">Worth showing a vet</span>`,
+      vetFlag && html` <span class="vet">${VET_FLAG_LABEL}</span>`,
       renderNote(text),
     ],
     resolvedAt ? `Resolved ${formatDayAndMonth(resolvedAt, date)}` : 'Open',

@@ -3,6 +3,7 @@ import { BackupApiError } from '../../api/backupApiError';
 import { withCommonColumns } from '../../database/recordStore';
 import type { SettingsTable } from '../../database/schema';
 import { RECORD_TYPES } from '../../domain/records';
+import { normaliseEmail } from '../../domain/text';
 import type { TokenStore } from '../../platform/tokenStore';
 import { removeOrphanedPhotoFiles } from '../photoService';
 import { runWrite, type ServiceContext } from '../serviceContext';
@@ -66,7 +67,7 @@ export async function verifySignInCode(
   typedEmail: string,
   code: string,
 ): Promise<VerifiedSignIn> {
-  const email = typedEmail.trim().toLowerCase();
+  const email = normaliseEmail(typedEmail);
   const credentials = await context.backupApi.verifyCode(email, code);
   const stored = await getSettings(context);
   const isOtherAccount =

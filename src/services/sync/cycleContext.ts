@@ -40,9 +40,3 @@ export function sendCancellable<Response>(
       .finally(() => signal.removeEventListener('abort', rejectAsCancelled));
   });
 }
-
-export function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}

@@ -1,13 +1,10 @@
 import type { PullPage } from '../../api/backupApi';
+import { splitIntoChunks } from '../../domain/lists';
 import { removePhotoFiles } from '../photoService';
 import { runWrite } from '../serviceContext';
 import { getSettings } from '../settingsService';
 import { getRecordProgress } from './backupCounts';
-import {
-  sendCancellable,
-  splitIntoChunks,
-  type CycleContext,
-} from './cycleContext';
+import { sendCancellable, type CycleContext } from './cycleContext';
 import { mergePulledRecords } from './merge';
 
 /** A local write waits for at most one transaction of this size. */

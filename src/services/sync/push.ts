@@ -3,13 +3,10 @@ import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from '../../api/backupApi';
 import type { SyncRecord } from '../../api/syncRecord';
 import { withCommonColumns } from '../../database/recordStore';
 import type { Database } from '../../database/schema';
+import { splitIntoChunks } from '../../domain/lists';
 import { RECORD_TYPES } from '../../domain/records';
 import { runWrite } from '../serviceContext';
-import {
-  sendCancellable,
-  splitIntoChunks,
-  type CycleContext,
-} from './cycleContext';
+import { sendCancellable, type CycleContext } from './cycleContext';
 import { getRecordKey } from './precedence';
 import {
   groupByType,
