@@ -50,6 +50,8 @@ module.exports = {
       plugins: ['@typescript-eslint'],
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
+    // `const Name = memo(function Name` keeps the component's name in React's tools.
+    { files: ['*.tsx'], rules: { '@typescript-eslint/no-shadow': 'off' } },
     { files: ['test/**'], env: { jest: true } },
     {
       files: ['App.tsx', 'src/**'],

@@ -19,6 +19,7 @@ const NETWORK_OPTIONS = {
 export function Workbench() {
   const frame = useRef<HTMLIFrameElement>(null);
   const [settings, setSettings] = useState(getPreviewSettings);
+  const [isBusy, setIsBusy] = useState(false);
   const getAppWindow = (): Window => frame.current!.contentWindow!;
 
   function updateSettings(changes: Partial<PreviewSettings>): void {
@@ -29,7 +30,9 @@ export function Workbench() {
   async function runAndReload(
     action: (actions: PreviewActions) => unknown,
   ): Promise<void> {
+    setIsBusy(true);
     await action(getAppWindow().preview);
+    setIsBusy(false);
     getAppWindow().location.reload();
   }
 
@@ -37,13 +40,17 @@ export function Workbench() {
     <div className="workbench">
       <iframe ref={frame} src="/" title="Backyard Hen Record" />
       <div className="panel">
-        <h1>Preview</h1>
+        <h1>{isBusy ? 'Working…' : 'Preview'}</h1>
         <button
+          disabled={isBusy}
           onClick={() => runAndReload(actions => actions.loadDemoFlock())}
         >
           Load the demo flock
         </button>
-        <button onClick={() => runAndReload(actions => actions.clearData())}>
+        <button
+          disabled={isBusy}
+          onClick={() => runAndReload(actions => actions.clearData())}
+        >
           Reset to a fresh install
         </button>
         {SWITCHES.map(({ name, label }) => (

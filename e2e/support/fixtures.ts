@@ -10,18 +10,18 @@ export const test = base.extend({
   screenshotDirectory: [null, { option: true }],
 
   /** A fresh install. An uncaught error in the page fails the test. */
-  app: async ({ page, fontScale }, use) => {
+  app: async ({ page, fontScale }, provide) => {
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error));
     const app = new AppPage(page);
     await app.launch({ fontScale });
-    await use(app);
+    await provide(app);
     expect(pageErrors).toEqual([]);
   },
 
   /** Saves a screenshot in the screenshot projects, and scans for accessibility faults in the others. */
-  capture: async ({ app, page, screenshotDirectory }, use) => {
-    await use(async name => {
+  capture: async ({ app, page, screenshotDirectory }, provide) => {
+    await provide(async name => {
       await app.waitUntilStill();
       if (screenshotDirectory) {
         await page.screenshot({ path: `${screenshotDirectory}/${name}.png` });

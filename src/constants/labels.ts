@@ -48,6 +48,14 @@ export const MOULT_STAGE_LABELS: Record<MoultStage, string> = {
   regrowing: 'Regrowing',
 };
 
+/** For use without the label "Moult" beside it. */
+export const MOULT_STAGE_DESCRIPTIONS: Record<MoultStage, string> = {
+  none: 'Not moulting',
+  starting: 'Starting to moult',
+  heavy: 'Heavy moult',
+  regrowing: 'Regrowing feathers',
+};
+
 export const CROP_STATE_LABELS: Record<CropState, string> = {
   emptyAm: 'Empty this morning',
   soft: 'Soft',

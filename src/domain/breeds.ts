@@ -21,3 +21,10 @@ export function suggestBreeds(text: string): string[] {
       .every(word => ` ${normaliseBreed(breed)}`.includes(` ${word}`));
   return BREEDS.filter(isMatch).slice(0, MAX_SUGGESTION_COUNT);
 }
+
+/** Returns the built-in spelling of `text`, or `text` if it is not a built-in breed. */
+export function resolveBreed(text: string): string {
+  return (
+    BREEDS.find(breed => normaliseBreed(breed) === normaliseBreed(text)) ?? text
+  );
+}

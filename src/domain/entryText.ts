@@ -3,13 +3,13 @@ import {
   COMB_COLOUR_LABELS,
   CROP_STATE_LABELS,
   EGG_FLAG_LABELS,
-  MOULT_STAGE_LABELS,
+  MOULT_STAGE_DESCRIPTIONS,
 } from '../constants/labels';
 import { findSymptom } from '../constants/symptoms';
 import { listEggFlags } from './eggs';
 import { compactList } from './lists';
 import { formatCount } from './numbers';
-import type { JournalEntry, MoultStage, ObservationDetail } from './records';
+import type { JournalEntry, ObservationDetail } from './records';
 import { formatWeight, getWeightChange, type WeightUnit } from './weight';
 
 export interface EntryText {
@@ -32,12 +32,6 @@ function describeWeight(
     : `${weight} · ${percent < 0 ? 'down' : 'up'} ${Math.abs(percent)}%`;
 }
 
-export function describeMoultStage(stage: MoultStage): string {
-  return stage === 'none'
-    ? 'Not moulting'
-    : `Moult ${MOULT_STAGE_LABELS[stage].toLowerCase()}`;
-}
-
 function describeObservation(
   observation: ObservationDetail,
   unit: WeightUnit,
@@ -46,7 +40,7 @@ function describeObservation(
   const [title = 'Observation', ...otherFindings] = compactList([
     describeWeight(observation, unit),
     combColour && `${COMB_COLOUR_LABELS[combColour]} comb`,
-    moultStage && describeMoultStage(moultStage),
+    moultStage && MOULT_STAGE_DESCRIPTIONS[moultStage],
     cropState && `Crop ${CROP_STATE_LABELS[cropState].toLowerCase()}`,
   ]);
   return {

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { resolveBreed } from './breeds';
 import { ARCHIVE_STATUSES, TEMPERAMENTS } from './records';
 import { cleanText, createTextSchema } from './text';
 
@@ -14,7 +15,9 @@ export const henSchema = z.object({
       name => Array.from(name).length <= MAX_NAME_LENGTH,
       `Her name can hold up to ${MAX_NAME_LENGTH} characters.`,
     ),
-  breed: createTextSchema('The breed', MAX_BREED_LENGTH),
+  breed: createTextSchema('The breed', MAX_BREED_LENGTH).transform(
+    breed => breed && resolveBreed(breed),
+  ),
   hatchDate: z.string().date().nullable(),
   temperament: z.enum(TEMPERAMENTS).nullable(),
   temperamentNote: createTextSchema('Her temperament'),

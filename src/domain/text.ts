@@ -19,7 +19,11 @@ export function createTextSchema(label: string, maxLength = MAX_TEXT_LENGTH) {
     .transform(text => cleanText(text) || null)
     .refine(
       text => text === null || text.length <= maxLength,
-      `${label} can hold up to ${formatNumber(maxLength)} characters.`,
+      text => ({
+        message: `${label} can hold up to ${formatNumber(
+          maxLength,
+        )} characters, and this has ${formatNumber(text?.length ?? 0)}.`,
+      }),
     );
 }
 

@@ -1,5 +1,4 @@
 import {
-  formatWeight,
   GRAMS_PER_OUNCE,
   MAX_WEIGHT_G,
   MIN_WEIGHT_G,
@@ -18,14 +17,10 @@ export interface WeightText {
 /** `weightG` is null when the fields are blank. */
 export type ParsedWeight = { weightG: number | null } | { message: string };
 
-const GRAMS_MESSAGE = `Enter her weight in grams, from ${formatWeight(
-  MIN_WEIGHT_G,
-  'g',
-)} to ${formatWeight(MAX_WEIGHT_G, 'g')}. For 2.1 kg, enter 2100.`;
-const POUNDS_MESSAGE = `Enter her weight in pounds and ounces, from ${formatWeight(
-  MIN_WEIGHT_G,
-  'lb',
-)} to ${formatWeight(MAX_WEIGHT_G, 'lb')}.`;
+const GRAMS_MESSAGE =
+  'Enter her weight in grams, from 20 g to 10,000 g. For 2.1 kg, enter 2100.';
+const POUNDS_MESSAGE =
+  'Enter her weight in pounds and ounces, from 1 oz to 22 lb.';
 
 const GROUPED_THOUSANDS = /^\d{1,2}[,.]\d{3}$/;
 const GRAMS = /^\d+([,.]\d)?$/;

@@ -1,5 +1,5 @@
 import { getYearRange } from '../domain/dates';
-import { buildMoultBands, createTimeAxis } from './timeAxis';
+import { buildMoultBands, createTimeAxis, listMonthSpans } from './timeAxis';
 
 // One unit of width for each day.
 const axis2025 = createTimeAxis(getYearRange(2025), 365);
@@ -8,7 +8,7 @@ const axis2026 = createTimeAxis(getYearRange(2026), 365);
 test('a month is as wide as its days', () => {
   const leapAxis = createTimeAxis(getYearRange(2024), 366);
 
-  expect(leapAxis.months.map(month => month.width)).toEqual([
+  expect(listMonthSpans(leapAxis).map(month => month.width)).toEqual([
     31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31,
   ]);
 });

@@ -1,5 +1,9 @@
 import { findSymptom } from '../constants/symptoms';
-import { countDaysBetween, formatDayPhrase } from '../domain/dates';
+import {
+  countDaysBetween,
+  formatDayPhrase,
+  type LocalDate,
+} from '../domain/dates';
 import { compactList } from '../domain/lists';
 import type { HealthEntry } from '../domain/records';
 import type { HenFacts, ObservationReading } from './facts';
@@ -28,6 +32,7 @@ const SEVERITY = { probablyNormal: 0, vet: 1, vetToday: 2 } as const;
 export interface Concern {
   /** The id of the observation or health entry. */
   sourceId: string;
+  date: LocalDate;
   severity: (typeof SEVERITY)[keyof typeof SEVERITY];
   /** Two sentences at most, starting with the hen's name. */
   text: string;
@@ -107,6 +112,7 @@ function toConcern(
   return {
     ...sign,
     sourceId: reading.id,
+    date: reading.date,
     suggestedSymptomCode: hasOpenSymptom(facts, symptomCode)
       ? null
       : symptomCode,
@@ -184,6 +190,7 @@ function describeVetFlag(
   const isNew = entry.date >= today;
   const concern = {
     sourceId: entry.id,
+    date: entry.date,
     clause: `the ${sign} noted ${day} should be seen by a vet as well`,
     suggestedSymptomCode: null,
   };

@@ -19,6 +19,8 @@ export interface GuideLine {
   text: string;
   /** The symptom of the prefilled health entry to offer with `text`. */
   suggestedSymptomCode: string | null;
+  /** The day that the sign was seen. Defaults to today. */
+  suggestedDate?: LocalDate;
 }
 
 export type ObservationReading = Pick<

@@ -48,13 +48,14 @@ function describeConcerns(
     (first, second) => second.severity - first.severity,
   );
   const second = others.at(0);
+  const suggesting = lead.suggestedSymptomCode === null ? second : lead;
   return {
     text: joinSentences([
       lead.text,
       joinClauses([second?.clause, entryClause]),
     ]),
-    suggestedSymptomCode:
-      lead.suggestedSymptomCode ?? second?.suggestedSymptomCode ?? null,
+    suggestedSymptomCode: suggesting?.suggestedSymptomCode ?? null,
+    suggestedDate: suggesting?.date,
   };
 }
 
@@ -122,7 +123,8 @@ function acknowledgeEntry(
 
 function listConcerns(facts: GuideFacts, entry: JournalEntry): Concern[] {
   const latestConcerns =
-    entry.type === 'observation'
+    entry.type === 'observation' &&
+    countDaysBetween(entry.record.date, facts.today) <= STALE_ENTRY_DAYS
       ? listObservationConcerns(facts, entry.record)
       : [];
   const earlierConcerns = listUnrecordedConcerns(facts).filter(

@@ -40,7 +40,7 @@ function explainPause(facts: GuideFacts, lastDate: LocalDate): string {
     ]);
   }
   return pickVariant(hen.id, today, [
-    'If she has stopped, and not just the journal, have a quiet look at her.',
+    'Some may have been laid but not written down; if not, have a quiet look at her.',
     'Perhaps they were not written down; if she has stopped, look for a moult.',
   ]);
 }

@@ -106,9 +106,9 @@ const remarkOnMoultChange: ObservationRule = (facts, observation) => {
   const day = formatDayPhrase(date, today);
   if (wasMoulting) {
     return {
-      statement: `${hen.name} was through her moult when you looked ${day}.`,
+      statement: `${hen.name} had finished her moult when you looked ${day}.`,
       comment: 'She has a whole new coat to show for it.',
-      clause: 'she was through her moult',
+      clause: 'she had finished her moult',
     };
   }
   const lastYearStart = findLastYearMoultStart(facts, date);
@@ -168,6 +168,7 @@ const remarkOnMoultStage: ObservationRule = (
         ? PALE_COMB_IN_MOULT
         : pickVariant(hen.id, date, comments),
     isRoutine: true,
+    clause: `she was ${state}`,
   };
 };
 
@@ -210,7 +211,8 @@ export function remarkOnObservation(
   const [lead, ...others] = remarks.filter(remark => !remark.isRoutine);
   if (lead !== undefined) {
     const isWeightChange = findWeightClause(observation) !== null;
-    const aside = isWeightChange && joinClauses([others.at(0)?.clause]);
+    const context = others.at(0) ?? remarkOnMoultStage(facts, observation);
+    const aside = isWeightChange && joinClauses([context?.clause]);
     return { ...lead, comment: joinSentences([aside, lead.comment]) };
   }
   const day = formatDayPhrase(observation.date, today);

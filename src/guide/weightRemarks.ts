@@ -13,6 +13,9 @@ import { pickVariant } from './phrasing';
 /** A smaller change is described as steady. */
 const STEADY_PERCENT = 3;
 
+/** A change of this size is more likely a typing error. */
+const IMPLAUSIBLE_PERCENT = 40;
+
 /** "down 12.5% in 10 days" */
 function formatChange({ percent, dayCount }: WeightChange): string {
   const period =
@@ -44,15 +47,18 @@ function commentOnChange(
   if (change.percent > 0 && isGrowing(hen, date)) {
     return 'That is growth, just as you would hope at her age.';
   }
+  if (Math.abs(change.percent) >= IMPLAUSIBLE_PERCENT) {
+    return 'That is a large change, so check the figure, and if it is right, show a vet.';
+  }
   if (change.isFlagged) {
     return change.percent < 0
-      ? 'Weigh her again in a few days, and show a vet if it keeps falling or she is not herself.'
+      ? 'Weigh her again, and show a vet if it keeps falling or she is not herself.'
       : 'Weigh her again before her morning feed, and show a vet if her abdomen feels swollen.';
   }
   return Math.abs(change.percent) < STEADY_PERCENT
     ? pickVariant(hen.id, date, [
         'She is holding steady.',
-        'That is much as she was.',
+        'That is about the same as last time.',
         'Steady is just what I like to see.',
       ])
     : pickVariant(hen.id, date, [

@@ -140,7 +140,9 @@ function describeQuietYear(facts: YearFacts): string {
     return `She left the flock in ${getYear(hen.statusDate)}.`;
   }
   if (isYearInProgress(facts)) {
-    return 'This page will fill as you write.';
+    return eggs.total > 0
+      ? 'There are no health notes so far.'
+      : 'This page will fill as you write.';
   }
   return eggs.total > 0
     ? 'You made no health notes that year.'

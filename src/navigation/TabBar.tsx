@@ -9,6 +9,12 @@ import { Routes } from '../constants/routes';
 import { colors, radii } from '../theme';
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
+  function pressTab(key: string, name: string): void {
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <BottomBar role="tablist" style={styles.bar}>
       {state.routes.map(({ key, name }, index) => {
@@ -20,7 +26,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             key={key}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => pressTab(key, name)}
             style={styles.tab}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>

@@ -224,7 +224,7 @@ describe('moult', () => {
     await journal.addObservation(0, { moultStage: 'none' });
 
     const line = await journal.getLine();
-    expect(line.text).toContain('through her moult');
+    expect(line.text).toContain('finished her moult');
   });
 });
 

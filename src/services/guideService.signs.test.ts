@@ -48,3 +48,39 @@ test('a back-filled morning reading does not replace the evening’s', async () 
 
   expect((await journal.getLine()).suggestedSymptomCode).toBeNull();
 });
+
+test('the suggested health entry has the date of the sign', async () => {
+  const journal = await createGuideJournal();
+
+  await journal.addObservation(1, { cropState: 'squishySour' });
+
+  expect((await journal.getLine()).suggestedDate).toBe('2026-06-09');
+});
+
+test('a sign from months ago is not spoken of as current', async () => {
+  const journal = await createGuideJournal();
+
+  await journal.addObservation(120, { combColour: 'purpleDark' });
+
+  expect((await journal.getLine()).text).toContain(
+    'nothing written down since',
+  );
+});
+
+test('an implausible weight change asks for the figure to be checked', async () => {
+  const journal = await createGuideJournal();
+  await journal.addObservation(10, { weightG: 2100 });
+
+  await journal.addObservation(0, { weightG: 210 });
+
+  expect((await journal.getLine()).text).toContain('check the figure');
+});
+
+test('a weight drop during a moult mentions the moult', async () => {
+  const journal = await createGuideJournal();
+  await journal.addObservation(10, { weightG: 2000, moultStage: 'starting' });
+
+  await journal.addObservation(0, { weightG: 1750, moultStage: 'heavy' });
+
+  expect((await journal.getLine()).text).toMatch(/12\.5%.*heavy moult/);
+});

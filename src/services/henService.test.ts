@@ -57,6 +57,12 @@ describe('names', () => {
   });
 });
 
+test('a built-in breed is stored in its own spelling', async () => {
+  const id = await addHen(context, { breed: ' buff  ORPINGTON' });
+
+  expect((await findHen(context, id)).breed).toBe('Buff Orpington');
+});
+
 test('a note over 2,000 characters is rejected', async () => {
   await expect(addHen(context, { note: 'a'.repeat(2001) })).rejects.toThrow(
     'up to 2,000 characters',

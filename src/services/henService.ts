@@ -175,7 +175,7 @@ export function archiveHen(
       throw new RuleError(
         `Her last entry is on ${formatFullDate(
           entryRange.end,
-        )}. Choose that day or a later one.`,
+        )}. Choose that day or a later one, or correct that entry first.`,
         'date',
       );
     }

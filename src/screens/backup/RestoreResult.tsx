@@ -58,9 +58,18 @@ export function RestoreResult({
     >
       <StatTiles
         statistics={[
-          { label: 'Hens', value: formatNumber(henCount) },
-          { label: 'Entries', value: formatNumber(entryCount) },
-          { label: 'Photos', value: formatNumber(photoCount) },
+          {
+            label: henCount === 1 ? 'Hen' : 'Hens',
+            value: formatNumber(henCount),
+          },
+          {
+            label: entryCount === 1 ? 'Entry' : 'Entries',
+            value: formatNumber(entryCount),
+          },
+          {
+            label: photoCount === 1 ? 'Photo' : 'Photos',
+            value: formatNumber(photoCount),
+          },
         ]}
       />
       {unavailablePhotoCount > 0 && (

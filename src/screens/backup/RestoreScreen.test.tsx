@@ -52,9 +52,9 @@ beforeEach(async () => {
 test('ends with a summary of what the phone holds', async () => {
   await signInAndRestore();
 
-  expect(await screen.findByLabelText('Hens: 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Hen: 1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Entries: 2')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Photos: 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Photo: 1')).toBeOnTheScreen();
 });
 
 test('keeps the hens that were already on the phone', async () => {
@@ -124,5 +124,5 @@ test('an interrupted restore finishes after a restart', async () => {
 
   await openRestore();
 
-  expect(await screen.findByLabelText('Hens: 1')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Hen: 1')).toBeOnTheScreen();
 });

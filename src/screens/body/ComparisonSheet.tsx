@@ -5,12 +5,13 @@ import { Sheet } from '../../components/popups/Sheet';
 import { SheetIntro } from '../../components/popups/SheetIntro';
 import type { Hen } from '../../domain/records';
 import { useObservationComparison } from '../../hooks/useGuide';
+import type { RootStackParams } from '../../navigation/routeParams';
 import { GuideRemark } from '../hen/GuideRemark';
 
 interface ComparisonSheetProps {
   hen: Hen;
   observationId: string;
-  onAddHealthEntry(symptomCode: string): void;
+  onAddHealthEntry(params: RootStackParams['HealthForm']): void;
   onClose(): void;
 }
 

@@ -3,11 +3,13 @@ import Feather from 'lucide-react-native/icons/feather';
 import Weight from 'lucide-react-native/icons/weight';
 import { ListRow } from '../../components/cards/ListRow';
 import { RowGroup } from '../../components/cards/RowGroup';
-import { COMB_COLOUR_LABELS } from '../../constants/labels';
+import {
+  COMB_COLOUR_LABELS,
+  MOULT_STAGE_DESCRIPTIONS,
+} from '../../constants/labels';
 import { useToday } from '../../context/TodayContext';
 import { useWeightUnit } from '../../context/WeightUnitContext';
 import { formatDayPhrase } from '../../domain/dates';
-import { describeMoultStage } from '../../domain/entryText';
 import { formatWeight } from '../../domain/weight';
 import type { BodySummary } from '../../services/bodyService';
 import { CombSwatch } from './CombSwatch';
@@ -45,7 +47,7 @@ export function LatestFindings({
       <ListRow
         icon={Feather}
         surface="moultSurface"
-        title={moult ? describeMoultStage(moult.value) : 'Moult'}
+        title={moult ? MOULT_STAGE_DESCRIPTIONS[moult.value] : 'Moult'}
         subtitle={
           moult
             ? `Seen ${formatDayPhrase(moult.date, today)}`

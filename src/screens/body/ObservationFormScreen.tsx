@@ -134,12 +134,8 @@ export function ObservationFormScreen({
         <ComparisonSheet
           hen={hen}
           observationId={savedId}
-          onAddHealthEntry={symptomCode =>
-            navigation.replace(Routes.HealthForm, {
-              hen,
-              symptomCode,
-              date: form.getValues('date'),
-            })
+          onAddHealthEntry={params =>
+            navigation.replace(Routes.HealthForm, params)
           }
           onClose={() => navigation.goBack()}
         />

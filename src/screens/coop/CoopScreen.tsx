@@ -1,3 +1,5 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { getRowPosition } from '../../components/cards/RowGroup';
 import { AppText } from '../../components/common/AppText';
@@ -29,17 +31,20 @@ function ChoreCards() {
 
 export function CoopScreen() {
   const history = useCoopLogs();
+  const list = useRef<FlatList>(null);
+  useScrollToTop(list);
   const logs = history.data ?? [];
   return (
     <Screen>
       <TabScreenHeader title="The coop" />
       <FlatList
+        ref={list}
         data={logs}
         keyExtractor={log => log.id}
         renderItem={({ item, index }) => (
           <CoopLogRow log={item} {...getRowPosition(index, logs.length)} />
         )}
-        initialNumToRender={4}
+        initialNumToRender={3}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         onEndReached={() =>

@@ -1,5 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../components/cards/RowGroup';
 import { GuideBubble } from '../../components/common/GuideBubble';
@@ -18,6 +19,8 @@ export function FlockGrid({ flock }: { flock: Flock }) {
   const { activeHens, archivedHens } = flock;
   const columnCount = useIsLargeText() ? 1 : 2;
   const [isArchiveShown, setIsArchiveShown] = useState(false);
+  const list = useRef<FlatList>(null);
+  useScrollToTop(list);
 
   const rows: GridRow[] = splitIntoChunks(activeHens, columnCount);
   if (archivedHens.length > 0) {
@@ -56,6 +59,7 @@ export function FlockGrid({ flock }: { flock: Flock }) {
 
   return (
     <FlatList
+      ref={list}
       data={rows}
       keyExtractor={row => (row === 'archiveSwitch' ? row : row[0].id)}
       renderItem={renderRow}

@@ -51,7 +51,7 @@ export function HealthFormScreen({ route }: ScreenProps<'HealthForm'>) {
         labels={HEALTH_STATUS_LABELS}
         hint={
           record?.resolvedAt
-            ? `Resolved on ${formatFullDate(
+            ? `Marked resolved on ${formatFullDate(
                 record.resolvedAt,
               )}. Choose Open if it has come back.`
             : 'An open entry stays at the top of her Health tab.'

@@ -50,7 +50,7 @@ function OpenEntries({
   }
   return (
     <>
-      <SectionHeading>Open</SectionHeading>
+      <SectionHeading>{isActive ? 'Open' : 'Not resolved'}</SectionHeading>
       {openEntries.map(record => (
         <RowSegment key={record.id} isFirst isLast>
           <EntryRow

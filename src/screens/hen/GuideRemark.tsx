@@ -2,17 +2,18 @@ import { Button } from '../../components/buttons/Button';
 import { GuideBubble } from '../../components/common/GuideBubble';
 import type { Hen } from '../../domain/records';
 import type { GuideLine } from '../../guide/facts';
+import type { RootStackParams } from '../../navigation/routeParams';
 
 interface GuideRemarkProps {
   hen: Hen;
   line: GuideLine;
-  onAddHealthEntry(symptomCode: string): void;
+  onAddHealthEntry(params: RootStackParams['HealthForm']): void;
 }
 
 /** The guide's line, with the health entry that it suggests. */
 export function GuideRemark({
   hen,
-  line: { text, suggestedSymptomCode },
+  line: { text, suggestedSymptomCode, suggestedDate },
   onAddHealthEntry,
 }: GuideRemarkProps) {
   return (
@@ -22,7 +23,13 @@ export function GuideRemark({
           label="Add a health entry"
           variant="secondary"
           isSmall
-          onPress={() => onAddHealthEntry(suggestedSymptomCode)}
+          onPress={() =>
+            onAddHealthEntry({
+              hen,
+              symptomCode: suggestedSymptomCode,
+              date: suggestedDate,
+            })
+          }
         />
       )}
     </GuideBubble>

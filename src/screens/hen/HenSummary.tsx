@@ -76,8 +76,8 @@ export const HenSummary = memo(function HenSummary({
           <GuideRemark
             hen={hen}
             line={line}
-            onAddHealthEntry={symptomCode =>
-              navigation.navigate(Routes.HealthForm, { hen, symptomCode })
+            onAddHealthEntry={params =>
+              navigation.navigate(Routes.HealthForm, params)
             }
           />
         )}

@@ -1,11 +1,12 @@
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/buttons/IconButton';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { QueryView } from '../../components/loading/QueryView';
 import { ScreenShimmer } from '../../components/loading/Shimmer';
+import { hideToast } from '../../components/popups/toast';
 import type { HenProfile } from '../../domain/records';
 import { useLookback } from '../../hooks/useLookback';
 import type { ScreenProps } from '../../navigation/routeParams';
@@ -22,6 +23,7 @@ function HenLookback({ hen }: { hen: HenProfile }) {
   const [exportScope, setExportScope] = useState<ReportScope | null>(null);
   const query = useLookback(hen, chosenYear);
   const loaded = query.data?.lookback;
+  useEffect(hideToast, []);
   return (
     <>
       <ScreenHeader title={`${hen.name}’s year`}>

@@ -99,7 +99,12 @@ export function DeleteAllPrompt({
           <SheetIntro
             illustration={deleteTile}
             title="Delete your backup too?"
-            message={`The account and backup for ${email} will be deleted as well, leaving nothing to restore. Any other phone keeps its own copy.`}
+            message={`The account and backup for ${email} will be deleted as well, leaving nothing to restore. Any other phone keeps its own copy, but stops backing up. If you have moved to a new phone, empty this one only.`}
+          />
+          <Button
+            label="Delete from this phone only"
+            variant="secondary"
+            onPress={() => onDelete('phone')}
           />
           <Button
             label="Delete everything"

@@ -112,6 +112,13 @@ describe('when signed in', () => {
     expect(platform.backupApi.server.findAccount(EMAIL)).toBeUndefined();
   });
 
+  test('the second confirmation can spare the backup', async () => {
+    await press('Delete from this phone only');
+
+    await findEmptyFlock();
+    expect(listBackedUpTypes(platform)).toContain('hen');
+  });
+
   test('a failed remote call leaves the phone unchanged', async () => {
     platform.backupApi.setFailure('server');
 

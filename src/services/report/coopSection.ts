@@ -53,7 +53,7 @@ export async function buildCoopSection(
   return html`<section>
     <h2>The coop in ${year}</h2>
     ${renderTable({
-      title: 'Days each chore was done',
+      title: 'Dates each chore was done',
       subject,
       columnWidths: {
         Month: 13,
