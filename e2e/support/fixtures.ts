@@ -5,6 +5,9 @@ import { AppPage } from './AppPage';
 // The sheet and dropdown libraries own their `Modal`, which only a browser exposes as a dialog that needs a name.
 const BROWSER_ONLY_RULES = ['aria-dialog-name'];
 
+const README_SOURCE_DIRECTORY = 'screenshots/390';
+const README_SCENES = ['flock', 'eggs', 'lookback', 'coop'];
+
 export const test = base.extend({
   fontScale: [1, { option: true }],
   screenshotDirectory: [null, { option: true }],
@@ -25,6 +28,12 @@ export const test = base.extend({
       await app.waitUntilStill();
       if (screenshotDirectory) {
         await page.screenshot({ path: `${screenshotDirectory}/${name}.png` });
+        if (
+          screenshotDirectory === README_SOURCE_DIRECTORY &&
+          README_SCENES.includes(name)
+        ) {
+          await page.screenshot({ path: `docs/images/${name}.png` });
+        }
         return;
       }
       const { violations } = await new AxeBuilder({ page })

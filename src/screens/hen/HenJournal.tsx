@@ -1,5 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
   StyleSheet,
@@ -51,10 +51,12 @@ export function HenJournal({ hen, onNameHiddenChange }: HenJournalProps) {
   const list = useRef<FlatList<JournalItem>>(null);
   const scrollOffset = useRef(0);
   const summaryHeight = useRef(0);
+  // Entries under an overview start off screen, so they render after it has painted.
+  const showsEntries = useDeferredValue(tab) === tab || tab === 'timeline';
   const items: JournalItem[] = [
     'tabs',
     'overview',
-    ...buildEntryItems(tab, timeline.data ?? [], today),
+    ...buildEntryItems(tab, (showsEntries && timeline.data) || [], today),
   ];
 
   function trackScroll({
@@ -129,7 +131,7 @@ export function HenJournal({ hen, onNameHiddenChange }: HenJournalProps) {
       // Clipping detaches sticky rows on Android.
       removeClippedSubviews={false}
       initialNumToRender={tab === 'timeline' ? 7 : 2}
-      windowSize={7}
+      windowSize={5}
       onScroll={trackScroll}
       scrollEventThrottle={32}
       onEndReached={() =>
