@@ -123,5 +123,10 @@ const styles = StyleSheet.create({
   overdueBar: { backgroundColor: colors.overdueBar },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   link: { gap: spacing.xs, paddingHorizontal: 0 },
-  done: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
+  done: {
+    marginLeft: 'auto',
+    minWidth: 128,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+  },
 });
