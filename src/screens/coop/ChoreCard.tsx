@@ -16,6 +16,8 @@ import { formatInterval, type Chore } from '../../domain/chores';
 import { formatDayAndMonth } from '../../domain/dates';
 import { bindNumbersToUnits, formatCount } from '../../domain/numbers';
 import { useMarkChoreDone } from '../../hooks/useCoop';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors, radii, spacing } from '../../theme';
 import { CHORE_ICONS } from './choreIcons';
 import { IntervalSheet } from './IntervalSheet';
@@ -26,6 +28,8 @@ export function ChoreCard({ chore }: { chore: Chore }) {
   const today = useToday();
   const markDone = useMarkChoreDone(kind);
   const [isIntervalOpen, setIsIntervalOpen] = useState(false);
+  const isNarrow = useIsNarrowScreen();
+  const isStacked = useIsLargeText() || isNarrow;
   const label = CHORE_LABELS[kind];
   const todayLog = lastLog?.date === today ? lastLog : undefined;
   const elapsedPercent = Math.min(100, ((daysSince ?? 0) / intervalDays) * 100);
@@ -102,7 +106,7 @@ export function ChoreCard({ chore }: { chore: Chore }) {
             variant={isOverdue ? 'primary' : 'secondary'}
             isSmall
             onPress={markDone}
-            style={styles.done}
+            style={[styles.done, isStacked && styles.stackedDone]}
           />
         </View>
       </Card>
@@ -129,4 +133,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
+  stackedDone: { width: '100%' },
 });

@@ -46,7 +46,7 @@ export function GuideNotesScreen({ route }: ScreenProps<'GuideNotes'>) {
         />
       </View>
       {/* The key resets the scroll position when the topic changes. */}
-      <ScrollContent key={topic}>
+      <ScrollContent tabIndex={0} key={topic}>
         <Card title={note.title}>
           <View
             accessible

@@ -99,7 +99,7 @@ export function DeleteAllPrompt({
           <SheetIntro
             illustration={deleteTile}
             title="Delete your backup too?"
-            message={`The account and backup for ${email} will be deleted as well, leaving nothing to restore. Any other phone keeps its own copy, but stops backing up. If you have moved to a new phone, empty this one only.`}
+            message={`The backup for ${email} will be deleted, and other phones will stop backing up. If you have a new phone, empty this one only.`}
           />
           <Button
             label="Delete from this phone only"
