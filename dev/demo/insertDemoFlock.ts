@@ -4,6 +4,7 @@ import {
 } from '../../src/database/recordStore';
 import type { Database } from '../../src/database/schema';
 import { shiftDate, toLocalDate, type LocalDate } from '../../src/domain/dates';
+import { splitIntoChunks } from '../../src/domain/lists';
 import type {
   ChoreKind,
   CombColour,
@@ -56,10 +57,12 @@ async function insertBatches(
   records: Array<{ id: string }>,
   now: Date,
 ): Promise<void> {
-  for (let start = 0; start < records.length; start += INSERT_BATCH_SIZE) {
-    const rows = records
-      .slice(start, start + INSERT_BATCH_SIZE)
-      .map(record => ({ ...record, updatedAt: now.getTime(), dirty: true }));
+  for (const batch of splitIntoChunks(records, INSERT_BATCH_SIZE)) {
+    const rows = batch.map(record => ({
+      ...record,
+      updatedAt: now.getTime(),
+      dirty: true,
+    }));
     await withCommonColumns(transaction)
       .insertInto(type)
       .values(rows)

@@ -1,8 +1,8 @@
 import { del, get, set } from 'idb-keyval';
 import { createHttpBackupApi } from '../../src/api/httpBackupApi';
 import type { AppPlatform } from '../../src/platform/appPlatform';
-import type { PhotoTransfer } from '../../src/platform/photoTransfer';
-import { readBlob } from './browserPhotos';
+import { createFetchPhotoTransfer } from '../standIns/fetchPhotoTransfer';
+import { readBase64 } from './browserPhotos';
 import { withNetworkFailures } from './networkFailures';
 import {
   getPreviewSettings,
@@ -11,29 +11,10 @@ import {
 
 const TOKEN_KEY = 'token';
 
-const photoTransfer: PhotoTransfer = {
-  async upload({ url, headers, timeoutMs }, fileUri) {
-    const response = await fetch(url, {
-      method: 'PUT',
-      headers,
-      body: await readBlob(fileUri),
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    return { status: response.status, body: await response.text() };
-  },
-  async download({ url, headers, timeoutMs }) {
-    const response = await fetch(url, {
-      headers,
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    return {
-      status: response.status,
-      temporaryUri: response.ok
-        ? URL.createObjectURL(await response.blob())
-        : null,
-    };
-  },
-};
+const photoTransfer = createFetchPhotoTransfer({
+  readBase64,
+  writeTemporary: base64 => `data:image/jpeg;base64,${base64}`,
+});
 
 /** Talks to the real server through the preview's proxy. */
 export function createBrowserBackup(): Pick<

@@ -2,17 +2,18 @@ import { del, get, keys, set } from 'idb-keyval';
 import type { ImageResizer } from '../../src/platform/imageResizer';
 import type { PhotoFiles } from '../../src/platform/photoFiles';
 import type { PhotoLibrary } from '../../src/platform/photoLibrary';
+import { encodeBase64 } from '../standIns/fetchPhotoTransfer';
 import { getPreviewSettings } from './previewSettings';
 
 const KEY_PREFIX = 'photo:';
 
-export async function readBlob(uri: string): Promise<Blob> {
+async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
 export async function readBase64(uri: string): Promise<string> {
   const bytes = new Uint8Array(await (await readBlob(uri)).arrayBuffer());
-  return btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
+  return encodeBase64(bytes);
 }
 
 /** Photos are blobs in IndexedDB, and temporary files are object URLs. */

@@ -25,6 +25,7 @@ import {
 } from '../domain/eggStatistics';
 import { EGG_FLAGS, type EggRecord, type Hen } from '../domain/records';
 import { RuleError } from '../domain/ruleError';
+import { listEntriesInRange } from './entryReader';
 import { writeEntry, type SaveEntryRequest } from './entryWriter';
 import { runWrite, type ServiceContext } from './serviceContext';
 
@@ -43,7 +44,7 @@ const FLAG_SUMS = sql.join(
   ),
 );
 
-function selectEggSum(henId: string, { start, end }: DateRange) {
+export function selectEggSum(henId: string, { start, end }: DateRange) {
   return sql<number>`(
     SELECT total(count) FROM eggRecord WHERE henId = ${henId} AND date BETWEEN ${start} AND ${end}
   )`;
@@ -168,14 +169,7 @@ export function listEggRecords(
   henId: string,
   range: DateRange,
 ): Promise<EggRecord[]> {
-  return database
-    .selectFrom('eggRecord')
-    .selectAll()
-    .where('henId', '=', henId)
-    .where(eb => eb.between('date', range.start, range.end))
-    .orderBy('date', 'desc')
-    .orderBy('updatedAt', 'desc')
-    .execute();
+  return listEntriesInRange(database, 'eggRecord', henId, range);
 }
 
 export interface EggOverview {

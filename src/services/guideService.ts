@@ -24,7 +24,7 @@ import {
   type ObservationReading,
 } from '../guide/facts';
 import { selectComparisonLine, selectGuideLine } from '../guide/guideLine';
-import { listEggDays } from './eggService';
+import { listEggDays, selectEggSum } from './eggService';
 import { selectObservations } from './observationService';
 import type { ServiceContext } from './serviceContext';
 
@@ -116,12 +116,12 @@ async function getEggFacts(
   henId: string,
   today: LocalDate,
 ): Promise<EggFacts> {
-  const { start, end } = getYearRange(getYear(today));
+  const thisYear = getYearRange(getYear(today));
   const henEggs = sql`eggRecord WHERE henId = ${henId}`;
   const { rows } = await sql<Omit<EggFacts, 'recentDays'>>`
     SELECT
       (SELECT total(count) FROM ${henEggs}) AS lifetimeCount,
-      (SELECT total(count) FROM ${henEggs} AND date BETWEEN ${start} AND ${end}) AS thisYearCount,
+      ${selectEggSum(henId, thisYear)} AS thisYearCount,
       (SELECT min(date) FROM ${henEggs}) AS firstDate,
       (SELECT max(date) FROM ${henEggs} AND date < lastDate) AS previousDate,
       lastDate

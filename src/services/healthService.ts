@@ -2,6 +2,7 @@ import { findSymptom } from '../constants/symptoms';
 import { getLaterDate, type DateRange } from '../domain/dates';
 import { healthSchema, type HealthInput } from '../domain/health';
 import type { HealthEntry } from '../domain/records';
+import { listEntriesInRange } from './entryReader';
 import { writeEntry, type SaveEntryRequest } from './entryWriter';
 import { runWrite, type ServiceContext } from './serviceContext';
 
@@ -36,14 +37,7 @@ export function listHealthEntries(
   henId: string,
   range: DateRange,
 ): Promise<HealthEntry[]> {
-  return database
-    .selectFrom('healthEntry')
-    .selectAll()
-    .where('henId', '=', henId)
-    .where(eb => eb.between('date', range.start, range.end))
-    .orderBy('date', 'desc')
-    .orderBy('updatedAt', 'desc')
-    .execute();
+  return listEntriesInRange(database, 'healthEntry', henId, range);
 }
 
 export interface HealthSummary {
